@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/context/create-required-context';
+
+import type { Device } from './device';
+
+export const [DeviceProvider, useDevice] = createRequiredContext<Device>('Device');

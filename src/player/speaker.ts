@@ -1,0 +1,16 @@
+export interface Speaker {
+  id: string;
+  name: string;
+  active: boolean;
+  /** The absolute level from 0 to 100, as its slider shows it. */
+  volume: number;
+  isTvBox: boolean;
+  isComputer: boolean;
+  needsPassword: boolean;
+}
+
+export interface SpeakerListing {
+  /** The level of the loudest active speaker. Setting it scales all active speakers. */
+  masterVolume: number;
+  speakers: Speaker[];
+}
