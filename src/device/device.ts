@@ -1,4 +1,5 @@
 import type { Discovery } from './discovery';
+import type { GlanceDevice } from './glance/glance-device';
 import type { ImageCache } from './image-cache';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Lifecycle } from './lifecycle';
@@ -15,4 +16,5 @@ export interface Device {
   lifecycle: Lifecycle;
   imageCache: ImageCache;
   system: System;
+  glance: GlanceDevice;
 }

@@ -1,0 +1,57 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ServiceNotice } from '@/device/glance/foreground-service';
+import type { MediaSessionContent } from '@/device/glance/media-session';
+import type { PermissionStatus } from '@/device/glance/permission';
+import type { CallState } from '@/device/glance/phone-calls';
+import type { NotificationContent } from '@/device/glance/playback-notification';
+import type { WidgetContent } from '@/device/glance/widgets';
+
+export type PermissionName = 'notificationPermission' | 'phonePermission';
+
+/** What the phone shows and holds. It is JSON-serializable. */
+export interface SimulatedGlanceState {
+  notification: NotificationContent | null;
+  mediaSession: MediaSessionContent | null;
+  hasAudioFocus: boolean;
+  /** Null while the service is stopped. */
+  foregroundService: ServiceNotice | null;
+  widgetCount: number;
+  /** Null until a placed widget has been drawn. */
+  widget: WidgetContent | null;
+  /** The phone's own volume, from 0 to 15. */
+  phoneVolume: number;
+  isCapturingVolumeKeys: boolean;
+  callState: CallState;
+  isObservingCalls: boolean;
+  notificationPermission: PermissionStatus;
+  phonePermission: PermissionStatus;
+  /** How the user answers a permission prompt. */
+  promptAnswer: PermissionStatus;
+  promptCount: number;
+  /** Whether the system refuses a foreground service that is started from the background. */
+  refusesBackgroundStart: boolean;
+}
+
+export type SimulatedGlanceStore = StoreApi<SimulatedGlanceState>;
+
+/** Starts as a fresh install on a current Android version. */
+export function createSimulatedGlanceStore(): SimulatedGlanceStore {
+  return createStore<SimulatedGlanceState>(() => ({
+    notification: null,
+    mediaSession: null,
+    hasAudioFocus: false,
+    foregroundService: null,
+    widgetCount: 0,
+    widget: null,
+    phoneVolume: 7,
+    isCapturingVolumeKeys: false,
+    callState: 'idle',
+    isObservingCalls: false,
+    notificationPermission: 'denied',
+    phonePermission: 'denied',
+    promptAnswer: 'granted',
+    promptCount: 0,
+    refusesBackgroundStart: true,
+  }));
+}
