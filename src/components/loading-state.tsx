@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+import { Spinner } from './spinner';
+
+export function LoadingState() {
+  return <Spinner size="large" style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: SPACING.xxl } });

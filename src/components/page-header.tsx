@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { NavigationButton, type NavigationButtonProps } from './navigation-button';
+import { ThemedText } from './themed-text';
+
+export interface PageHeaderProps {
+  title: string;
+  /** `menu` on a top-level screen, `back` on a pushed one. */
+  navigation: NavigationButtonProps['type'];
+  /** Icon buttons. */
+  actions?: ReactNode;
+}
+
+/** It pads itself by the top inset. */
+export function PageHeader({ title, navigation, actions }: PageHeaderProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { marginTop: insets.top }]}>
+      <NavigationButton type={navigation} />
+      <ThemedText
+        role="heading"
+        variant={navigation === 'menu' ? 'pageTitle' : 'headline'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
+        {title}
+      </ThemedText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE + 2 * SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  title: { flex: 1, marginHorizontal: SPACING.sm },
+});
