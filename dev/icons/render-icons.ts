@@ -8,24 +8,23 @@ import { getChromiumLaunchOptions } from '@dev/node/chromium';
 
 const CREAM = '#FFF1EA';
 
-/** A sofa whose back cushions are the bars of a level meter, centred in a 100 × 100 box. */
+/** A sofa with a play symbol cut out of its back, centred in a 100 × 100 box. */
 const MARK = `
-  <rect x="23" y="36" width="11" height="22" rx="5.5"/>
-  <rect x="37.33" y="14" width="11" height="44" rx="5.5"/>
-  <rect x="51.67" y="24" width="11" height="34" rx="5.5"/>
-  <rect x="66" y="40" width="11" height="18" rx="5.5"/>
-  <path d="M6 52.5a6.5 6.5 0 0 1 13 0V56a6 6 0 0 0 6 6h50a6 6 0 0 0 6-6v-3.5a6.5 6.5 0 0 1 13 0V64
-    a14 14 0 0 1-14 14H20A14 14 0 0 1 6 64z"/>
-  <rect x="20" y="74" width="7" height="12" rx="3.5"/>
-  <rect x="73" y="74" width="7" height="12" rx="3.5"/>`;
+  <path fill-rule="evenodd" d="M29 18h42a15 15 0 0 1 15 15v6.3A14 14 0 0 0 75 53v5H25v-5
+    a14 14 0 0 0-11-13.7V33a15 15 0 0 1 15-15z
+    M42.5 30.2v16.6a2 2 0 0 0 3 1.7l14-8.3a2 2 0 0 0 0-3.4l-14-8.3a2 2 0 0 0-3 1.7z"/>
+  <path d="M2 53a9.5 9.5 0 0 1 19 0v6a3 3 0 0 0 3 3h52a3 3 0 0 0 3-3v-6a9.5 9.5 0 0 1 19 0v16
+    a9 9 0 0 1-9 9H11a9 9 0 0 1-9-9z"/>
+  <rect x="14" y="72" width="8" height="14" rx="3.5"/>
+  <rect x="78" y="72" width="8" height="14" rx="3.5"/>`;
 
 const SQUARE = `<rect width="100" height="100" fill="${SEED_COLOR}"/>`;
 const CIRCLE = `<circle cx="50" cy="50" r="50" fill="${SEED_COLOR}"/>`;
 
 const ICONS = [
-  { name: 'icon', sizePx: 1024, markScale: 0.7, color: CREAM, background: SQUARE },
-  { name: 'adaptive-icon', sizePx: 1024, markScale: 0.5, color: CREAM, background: '' },
-  { name: 'monochrome-icon', sizePx: 1024, markScale: 0.5, color: '#FFFFFF', background: '' },
+  { name: 'icon', sizePx: 1024, markScale: 0.68, color: CREAM, background: SQUARE },
+  { name: 'adaptive-icon', sizePx: 1024, markScale: 0.48, color: CREAM, background: '' },
+  { name: 'monochrome-icon', sizePx: 1024, markScale: 0.48, color: '#FFFFFF', background: '' },
   { name: 'notification-icon', sizePx: 96, markScale: 1, color: '#FFFFFF', background: '' },
   { name: 'splash-icon', sizePx: 512, markScale: 0.64, color: CREAM, background: CIRCLE },
 ];
