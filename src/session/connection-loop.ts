@@ -1,0 +1,135 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { subscribeToAbort } from '@/async/abort';
+import { sleep } from '@/async/sleep';
+import { waitForState } from '@/async/wait-for-state';
+import type { Unsubscribe } from '@/device/unsubscribe';
+import { PlayerError } from '@/player/player-error';
+import type { ServerDiscovery } from '@/servers/server-discovery';
+
+import type { LinkConnector, OpenedLink } from './link-connector';
+import { createLinkMonitor, type LinkMonitor } from './link-monitor';
+import { createNotConnectedError, type OperationGate } from './operation-gate';
+import { isFlapping, MIN_STABLE_LINK_MS } from './recovery-policy';
+import type { RetryScheduler } from './retry-scheduler';
+import { type Demand, needsLink, needsPolling } from './session-demand';
+import type { SessionProblem } from './session-problem';
+import type { SessionPublisher } from './session-publisher';
+
+export interface ConnectionLoopOptions {
+  connector: LinkConnector;
+  discovery: ServerDiscovery;
+  demand: StoreApi<Demand>;
+  gate: OperationGate<LinkMonitor>;
+  publisher: SessionPublisher;
+  scheduler: RetryScheduler;
+  diagnoseError(error: unknown): SessionProblem;
+}
+
+export interface ConnectionLoop {
+  /** Keeps a link open whenever there is demand for one, until `signal` aborts. */
+  run(signal: AbortSignal): Promise<void>;
+  getMonitor(): LinkMonitor | undefined;
+}
+
+export function createConnectionLoop(options: ConnectionLoopOptions): ConnectionLoop {
+  const { connector, discovery, demand, gate, publisher, scheduler, diagnoseError } = options;
+  let connectedMonitor: LinkMonitor | undefined;
+  let releaseBrowse: Unsubscribe | undefined;
+  let unstableLinkCount = 0;
+
+  function stopBrowsing() {
+    releaseBrowse?.();
+    releaseBrowse = undefined;
+  }
+
+  async function pollOnDemand(monitor: LinkMonitor) {
+    if (await waitForState(demand, needsPolling, monitor)) await monitor.runPolls();
+  }
+
+  async function announceLink(monitor: LinkMonitor, { capabilities, status }: OpenedLink) {
+    // After several short-lived links, the problem stays on screen until a link has lasted.
+    const isOnTrial = isFlapping(unstableLinkCount - 1);
+    if (isOnTrial) await sleep(MIN_STABLE_LINK_MS, monitor.signal);
+    if (monitor.signal.aborted) return;
+
+    connectedMonitor = monitor;
+    gate.open(monitor);
+    subscribeToAbort(monitor.signal, () => {
+      connectedMonitor = undefined;
+      gate.close();
+    });
+    publisher.publishConnected(capabilities, status.nowPlaying);
+    if (isOnTrial) void monitor.testLink();
+
+    // Subscribers answer the counters with operations. In the background without a hold, each of
+    // those would resume the session and raise the counters again.
+    if (await waitForState(demand, needsPolling, monitor)) publisher.publishCounters();
+  }
+
+  /** Resolves to the error that ended the link. */
+  async function serveLink(opened: OpenedLink, signal: AbortSignal): Promise<unknown> {
+    stopBrowsing();
+    const openedAtMs = Date.now();
+    const monitor = createLinkMonitor({
+      client: opened.link.client,
+      initialRevision: opened.status.revision,
+      onStatus: publisher.publishStatus,
+      onLibraryChange() {
+        publisher.raiseLibraryRevision();
+        publisher.publishCounters();
+      },
+    });
+    subscribeToAbort(monitor.signal, () =>
+      connector.releaseLink(opened.link, monitor.getFailure()),
+    );
+    const unsubscribe = subscribeToAbort(signal, () => {
+      monitor.failLink(new PlayerError('cancelled', 'The link is no longer needed'));
+    });
+    await Promise.all([announceLink(monitor, opened), pollOnDemand(monitor)]);
+    unsubscribe();
+
+    if (Date.now() - openedAtMs >= MIN_STABLE_LINK_MS) unstableLinkCount = 0;
+    scheduler.startOutage(null, unstableLinkCount);
+    unstableLinkCount += 1;
+    return monitor.getFailure();
+  }
+
+  async function keepConnected(signal: AbortSignal) {
+    unstableLinkCount = 0;
+    scheduler.startOutage(publisher.getProblem());
+    while (!signal.aborted) {
+      releaseBrowse ??= discovery.acquireBrowse();
+      scheduler.recordAttempt();
+      publisher.publishPhase('attempting');
+      const error = await connector.openLink(signal).then(
+        (opened) => serveLink(opened, signal),
+        (attemptError: unknown) => attemptError,
+      );
+      if (signal.aborted) break;
+
+      const problem = diagnoseError(error);
+      const { isProblemShown, retryDelayMs } = scheduler.recordFailure(problem);
+      publisher.publishPhase('waiting', isProblemShown ? problem : undefined);
+      if (publisher.getProblem() && !scheduler.isAttemptRequested()) {
+        gate.rejectWaiters(createNotConnectedError());
+      }
+      await scheduler.waitForAttempt(retryDelayMs, signal);
+    }
+    stopBrowsing();
+  }
+
+  return {
+    getMonitor: () => connectedMonitor,
+    async run(signal) {
+      while (!signal.aborted) {
+        if (!needsLink(demand.getState())) publisher.publishPhase('suspended');
+        if (!(await waitForState(demand, needsLink, { signal }))) return;
+        const activity = new AbortController();
+        const demandEnd = waitForState(demand, (current) => !needsLink(current), { signal });
+        void demandEnd.then(() => activity.abort());
+        await keepConnected(activity.signal);
+      }
+    },
+  };
+}
