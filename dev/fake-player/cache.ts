@@ -1,0 +1,16 @@
+/** Memoizes by string key. Past `maxSize` entries, the oldest one is evicted. */
+export function createCache<Value>(maxSize = Infinity) {
+  const values = new Map<string, Value>();
+  return {
+    clear: () => values.clear(),
+
+    getOrCompute(key: string, computeValue: (key: string) => Value): Value {
+      const cached = values.get(key);
+      if (cached !== undefined) return cached;
+      const value = computeValue(key);
+      values.set(key, value);
+      if (values.size > maxSize) values.delete(values.keys().next().value ?? key);
+      return value;
+    },
+  };
+}

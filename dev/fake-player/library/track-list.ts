@@ -1,0 +1,74 @@
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+
+import { createCache } from '@dev/fake-player/cache';
+
+import type { FieldValue, QueryMatcher } from './query-matcher';
+import { isMediaKindTerm, type QueryNode } from './query-parser';
+import type { Collator } from './sorting';
+import type { Track } from './track';
+
+const MAX_CACHED_SELECTIONS = 64;
+
+export type TrackGroup = [Track, ...Track[]];
+
+/** Groups are in the order of their first tracks. */
+export function groupTracks<Key>(tracks: readonly Track[], getKey: (track: Track) => Key) {
+  const groups = new Map<Key, TrackGroup>();
+  for (const track of tracks) {
+    const key = getKey(track);
+    const group = groups.get(key);
+    if (group) group.push(track);
+    else groups.set(key, [track]);
+  }
+  return groups;
+}
+
+export type TrackList = ReturnType<typeof createTrackList>;
+
+/** An immutable list whose indexes, sort orders and selections are computed on first use. */
+export function createTrackList(
+  tracks: readonly Track[],
+  matcher: QueryMatcher,
+  collator: Collator,
+) {
+  const indexes = createCache<Map<FieldValue, TrackGroup>>();
+  const sortedLists = createCache<readonly Track[]>();
+  const selections = createCache<readonly Track[]>(MAX_CACHED_SELECTIONS);
+
+  function findByField(field: string, value: FieldValue): Track[] {
+    const { readValue } = matcher.getField(field);
+    return indexes.getOrCompute(field, () => groupTracks(tracks, readValue)).get(value) ?? [];
+  }
+
+  /** A superset of the matches, taken from the indexes. Null when the query needs a full scan. */
+  function findCandidates(node: QueryNode): Track[] | null {
+    if (node.type === 'term') {
+      if (!matcher.isEqualityTerm(node) || isMediaKindTerm(node)) return null;
+      return findByField(node.field, matcher.getField(node.field).parseValue(node.value));
+    }
+    const lists = node.operands.map(findCandidates).filter((list) => list !== null);
+    if (node.type === 'and') return minBy(lists, (list) => list.length) ?? null;
+    if (lists.length < node.operands.length) return null;
+    return sortBy([...new Set(lists.flat())], (track) => track.containerItemId);
+  }
+
+  function computeSelection(query: QueryNode, order: string | null) {
+    const matches = matcher.compileQuery(query);
+    const candidates = findCandidates(query);
+    if (candidates) return collator.sortTracks(candidates.filter(matches), order);
+    return sortedLists
+      .getOrCompute(order ?? '', () => collator.sortTracks(tracks, order))
+      .filter(matches);
+  }
+
+  return {
+    tracks,
+    findByField,
+    findById: (id: number) => findByField('dmap.itemid', id)[0],
+
+    /** Equal arguments return the same array. An `order` of null keeps the list's own order. */
+    select: (query: QueryNode, order: string | null) =>
+      selections.getOrCompute(JSON.stringify([query, order]), () => computeSelection(query, order)),
+  };
+}
