@@ -16,14 +16,13 @@ export interface SimulatedGlanceState {
   hasAudioFocus: boolean;
   /** Null while the service is stopped. */
   foregroundService: ServiceNotice | null;
-  widgetCount: number;
+  hasWidget: boolean;
   /** Null until a placed widget has been drawn. */
   widget: WidgetContent | null;
   /** The phone's own volume, from 0 to 15. */
   phoneVolume: number;
   isCapturingVolumeKeys: boolean;
   callState: CallState;
-  isObservingCalls: boolean;
   notificationPermission: PermissionStatus;
   phonePermission: PermissionStatus;
   /** How the user answers a permission prompt. */
@@ -42,12 +41,11 @@ export function createSimulatedGlanceStore(): SimulatedGlanceStore {
     mediaSession: null,
     hasAudioFocus: false,
     foregroundService: null,
-    widgetCount: 0,
+    hasWidget: false,
     widget: null,
     phoneVolume: 7,
     isCapturingVolumeKeys: false,
     callState: 'idle',
-    isObservingCalls: false,
     notificationPermission: 'denied',
     phonePermission: 'denied',
     promptAnswer: 'granted',

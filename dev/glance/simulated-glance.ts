@@ -1,12 +1,16 @@
 import clamp from 'lodash/clamp';
 
-import { createEmitter } from '@/async/emitter';
 import type { AndroidGlanceDevice, GlanceDevice } from '@/device/glance/glance-device';
-import type { MediaSessionEvent } from '@/device/glance/media-session';
+import type { MediaSessionCommand } from '@/device/glance/media-session';
 import type { CallState } from '@/device/glance/phone-calls';
-import { getTransportActions, type TransportAction } from '@/device/glance/transport-action';
+import type {
+  CommandHandler,
+  TransportAction,
+  TransportButtons,
+  TransportCommand,
+} from '@/device/glance/transport-action';
 import type { VolumeDirection } from '@/device/glance/volume-keys';
-import type { WidgetAction } from '@/device/glance/widgets';
+import type { WidgetCommand } from '@/device/glance/widgets';
 import type { Lifecycle } from '@/device/lifecycle';
 import type { System } from '@/device/system';
 
@@ -15,20 +19,17 @@ import { createSimulatedPermission } from './simulated-permission';
 
 const MAX_PHONE_VOLUME = 15;
 
-type SessionCommand = Exclude<MediaSessionEvent, { type: 'audioFocusLost' }>;
-
 /** What the user and the system do to the phone. Pressing a control that is not shown throws. */
 export interface GlanceControls {
   pressVolumeKey(direction: VolumeDirection): void;
   setCallState(state: CallState): void;
   pressNotificationButton(action: TransportAction): Promise<void>;
-  pressMediaNotificationButton(action: TransportAction): Promise<void>;
   /** The lock screen and a watch both send their commands to the media session. */
-  sendSessionCommand(command: SessionCommand): void;
+  sendSessionCommand(command: MediaSessionCommand): Promise<void>;
   /** Another app starts playing on the phone. */
   takeAudioFocus(): void;
   addWidget(): Promise<void>;
-  pressWidgetButton(action: WidgetAction): Promise<void>;
+  pressWidgetButton(action: TransportAction | 'refresh'): Promise<void>;
   /** Drops what dies with the process. The plain notification and the widgets stay. */
   killProcess(): void;
 }
@@ -45,14 +46,15 @@ interface SimulatedGlanceOptions {
 }
 
 interface Handlers {
-  notification?: (action: TransportAction) => Promise<void>;
-  mediaNotification?: (action: TransportAction) => Promise<void>;
-  widget?: (action: WidgetAction) => Promise<void>;
+  notification?: CommandHandler<TransportCommand>;
+  mediaSession?: CommandHandler<MediaSessionCommand>;
+  widget?: CommandHandler<WidgetCommand>;
   volumeKey?: (direction: VolumeDirection) => void;
+  callState?: (state: CallState) => void;
 }
 
-function assertButtonShown(content: { isPlaying: boolean } | null, action: TransportAction) {
-  if (!content || !getTransportActions(content.isPlaying).includes(action)) {
+function assertButtonShown(buttons: TransportButtons | undefined, action: TransportAction) {
+  if (!buttons?.some((button) => button.action === action)) {
     throw new Error(`No "${action}" button is shown`);
   }
 }
@@ -61,8 +63,6 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
   const store = createSimulatedGlanceStore();
   const { getState, setState } = store;
   const isForeground = () => options.lifecycle?.isForeground() ?? true;
-  const sessionEvents = createEmitter<MediaSessionEvent>();
-  const callStates = createEmitter<CallState>();
   let handlers: Handlers = {};
 
   function getHandler<Name extends keyof Handlers>(name: Name) {
@@ -72,6 +72,14 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
   }
 
   const android: AndroidGlanceDevice = {
+    notification: {
+      permission: createSimulatedPermission(store, 'notificationPermission', isForeground),
+      async show(notification) {
+        if (getState().notificationPermission === 'granted') setState({ notification });
+      },
+      hide: async () => setState({ notification: null }),
+      setCommandHandler: (handler) => void (handlers.notification = handler),
+    },
     mediaSession: {
       update: async (mediaSession) => setState({ mediaSession }),
       release: async () => setState({ mediaSession: null }),
@@ -79,8 +87,7 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
         if (isForeground() || getState().foregroundService) setState({ hasAudioFocus: true });
       },
       abandonAudioFocus: async () => setState({ hasAudioFocus: false }),
-      subscribe: sessionEvents.subscribe,
-      setActionHandler: (handler) => void (handlers.mediaNotification = handler),
+      setCommandHandler: (handler) => void (handlers.mediaSession = handler),
     },
     foregroundService: {
       async start(notice) {
@@ -92,23 +99,16 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
       stop: async () => setState({ foregroundService: null }),
     },
     widgets: {
-      getPlacedCount: async () => getState().widgetCount,
       async render(widget) {
-        if (getState().widgetCount > 0) setState({ widget });
+        if (getState().hasWidget) setState({ widget });
       },
-      setActionHandler: (handler) => void (handlers.widget = handler),
+      setCommandHandler: (handler) => void (handlers.widget = handler),
     },
     phoneCalls: {
       permission: createSimulatedPermission(store, 'phonePermission', isForeground),
       subscribe(listener) {
-        if (getState().phonePermission !== 'granted') throw new Error('READ_PHONE_STATE is denied');
-        const unsubscribe = callStates.subscribe(listener);
-        setState({ isObservingCalls: true });
-        void Promise.resolve().then(() => callStates.emit(getState().callState));
-        return () => {
-          unsubscribe();
-          setState({ isObservingCalls: false });
-        };
+        handlers.callState = listener;
+        return () => void (handlers.callState = undefined);
       },
     },
   };
@@ -121,18 +121,15 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
     },
     setCallState(callState) {
       setState({ callState });
-      callStates.emit(callState);
+      // Android withholds broadcasts from a cached process.
+      const isRunning = isForeground() || getState().foregroundService !== null;
+      if (isRunning && getState().phonePermission === 'granted') handlers.callState?.(callState);
     },
     async pressNotificationButton(action) {
-      assertButtonShown(getState().notification, action);
-      await getHandler('notification')(action);
+      assertButtonShown(getState().notification?.buttons, action);
+      await getHandler('notification')({ type: action });
     },
-    async pressMediaNotificationButton(action) {
-      const { mediaSession } = getState();
-      assertButtonShown(mediaSession?.hasNotification ? mediaSession : null, action);
-      await getHandler('mediaNotification')(action);
-    },
-    sendSessionCommand(command) {
+    async sendSessionCommand(command) {
       const { mediaSession } = getState();
       if (!mediaSession) throw new Error('No media session is active');
       if (command.type === 'seek' && !mediaSession.canSeek) throw new Error('Seek is not offered');
@@ -140,25 +137,28 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
       if (isVolumeCommand && mediaSession.remoteVolume === null) {
         throw new Error('The media session has no remote volume');
       }
-      sessionEvents.emit(command);
+      await getHandler('mediaSession')(command);
     },
-    takeAudioFocus() {
-      if (!getState().hasAudioFocus) return;
-      setState({ hasAudioFocus: false });
-      sessionEvents.emit({ type: 'audioFocusLost' });
-    },
+    takeAudioFocus: () => setState({ hasAudioFocus: false }),
     async addWidget() {
-      setState({ widgetCount: getState().widgetCount + 1, widget: null });
-      await getHandler('widget')('refresh');
+      setState({ hasWidget: true, widget: null });
+      await getHandler('widget')({ type: 'redraw' });
     },
     async pressWidgetButton(action) {
       const { widget } = getState();
-      if (action !== 'refresh') assertButtonShown(widget?.type === 'track' ? widget : null, action);
-      await getHandler('widget')(action);
+      if (action !== 'refresh') {
+        assertButtonShown(widget?.type === 'track' ? widget.buttons : undefined, action);
+      }
+      await getHandler('widget')({ type: action });
     },
     killProcess() {
       handlers = {};
-      setState({ mediaSession: null, hasAudioFocus: false, foregroundService: null });
+      setState({
+        mediaSession: null,
+        hasAudioFocus: false,
+        foregroundService: null,
+        isCapturingVolumeKeys: false,
+      });
     },
   };
 
@@ -166,14 +166,6 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
     store,
     controls,
     android: options.platform === 'ios' ? null : android,
-    notification: {
-      permission: createSimulatedPermission(store, 'notificationPermission', isForeground),
-      async show(notification) {
-        if (getState().notificationPermission === 'granted') setState({ notification });
-      },
-      hide: async () => setState({ notification: null }),
-      setActionHandler: (handler) => void (handlers.notification = handler),
-    },
     volumeKeys: {
       capture(onPress) {
         if (handlers.volumeKey) throw new Error('The volume keys are already captured');

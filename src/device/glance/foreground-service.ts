@@ -4,7 +4,10 @@ export interface ServiceNotice {
   channelName: string;
 }
 
-/** Keeps the process, its sockets and its timers running in the background, with a wake lock. */
+/**
+ * Keeps the process, its sockets and its timers running in the background, with a wake lock.
+ * Calls must not overlap.
+ */
 export interface ForegroundService {
   /**
    * Updates `notice` if the service already runs. Resolves to false when the system refuses, as

@@ -5,8 +5,9 @@ import type { PlaybackNotification } from './playback-notification';
 import type { VolumeKeys } from './volume-keys';
 import type { Widgets } from './widgets';
 
-/** What iOS does not allow an app that plays no audio. */
+/** iOS suspends an app that plays no audio, so it could keep none of these current. */
 export interface AndroidGlanceDevice {
+  notification: PlaybackNotification;
   mediaSession: MediaSession;
   foregroundService: ForegroundService;
   widgets: Widgets;
@@ -15,7 +16,6 @@ export interface AndroidGlanceDevice {
 
 /** The controls outside Divan's own screens. */
 export interface GlanceDevice {
-  notification: PlaybackNotification;
   volumeKeys: VolumeKeys;
   /** Null on iOS. */
   android: AndroidGlanceDevice | null;

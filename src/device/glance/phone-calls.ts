@@ -6,6 +6,6 @@ export type CallState = 'idle' | 'ringing' | 'offHook';
 
 export interface PhoneCalls {
   permission: Permission;
-  /** Needs the permission. The current state is reported first, asynchronously. */
+  /** Needs the permission. Only changes are reported, some of them twice. */
   subscribe(listener: (state: CallState) => void): Unsubscribe;
 }

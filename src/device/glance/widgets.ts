@@ -1,31 +1,38 @@
-import type { TransportAction, TransportLabels } from './transport-action';
+import type { CommandHandler, TransportButtons, TransportCommand } from './transport-action';
 
-export type WidgetContent = {
+interface CommonWidgetContent {
   /** `system` follows the launcher between light and dark. */
   theme: 'system' | 'light' | 'dark';
+  /** The player's name. */
+  overline: string;
   title: string;
   subtitle: string;
-} & (
-  | {
-      type: 'track';
-      album: string;
-      serverName: string;
-      /** A URI from `ImageCache`. */
-      artworkUri: string | null;
-      isPlaying: boolean;
-      labels: TransportLabels;
-    }
-  | { type: 'notConnected'; refreshLabel: string }
-);
+}
 
-/** `refresh` also arrives when a widget is added, resized or due for its periodic update. */
-export type WidgetAction = TransportAction | 'refresh';
+export interface TrackWidgetContent extends CommonWidgetContent {
+  type: 'track';
+  /** A URI from `ImageCache`. */
+  artworkUri: string | null;
+  buttons: TransportButtons;
+}
 
-/** Home-screen and lock-screen widgets. Their last picture outlives the process. */
+/** Shown when no player is connected or nothing is playing. */
+export interface MessageWidgetContent extends CommonWidgetContent {
+  type: 'message';
+  refreshLabel: string;
+}
+
+export type WidgetContent = TrackWidgetContent | MessageWidgetContent;
+
+export type WidgetCommand =
+  | TransportCommand
+  | { type: 'refresh' }
+  /** A widget was added or resized, or is due for its periodic update. */
+  | { type: 'redraw' };
+
+/** Home-screen and lock-screen widgets. Their last image outlives the process. */
 export interface Widgets {
-  getPlacedCount(): Promise<number>;
   /** Redraws every placed widget. */
   render(content: WidgetContent): Promise<void>;
-  /** As in `PlaybackNotification`. */
-  setActionHandler(handler: (action: WidgetAction) => Promise<void>): void;
+  setCommandHandler(handler: CommandHandler<WidgetCommand>): void;
 }
