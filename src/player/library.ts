@@ -23,6 +23,17 @@ export type LibrarySection = (typeof LIBRARY_SECTIONS)[number];
 export const LIST_ORDERS = ['name', 'dateAdded'] as const;
 export type ListOrder = (typeof LIST_ORDERS)[number];
 
+/** The other sections ignore the order `dateAdded`. */
+export const DATED_SECTIONS: readonly LibrarySection[] = [
+  'songs',
+  'albums',
+  'movies',
+  'rentals',
+  'podcasts',
+  'courses',
+  'audiobooks',
+];
+
 export const MEDIA_KINDS = [
   'song',
   'movie',
@@ -100,11 +111,12 @@ export interface CollectionRef {
   libraryId: number;
   /** Opaque outside the client, and stable across sessions where the player allows. */
   id: string;
+  /** For a `tvSeason`, its number in digits, where `0` stands for episodes without a season. */
   name: string;
 }
 
 export interface Collection extends CollectionRef {
-  /** The album artist or author, or a mix's sample artists. */
+  /** The album artist or author, a season's show, or a mix's sample artists. */
   subtitle: string;
   /** Tracks or episodes. Null where the player does not count them. */
   itemCount: number | null;

@@ -1,0 +1,157 @@
+import {
+  buildKindClause,
+  buildNotEqualsTerm,
+  type Clause,
+  type Field,
+  FIELDS,
+} from '@/dacp/query-language';
+import type { DmapNode } from '@/dmap/dmap-node';
+import type { Collection, LibraryRow, MediaItem, MediaKind } from '@/player/library';
+
+import type { Container, Database } from './catalog';
+import type { LibraryStore, RowSource } from './library-store';
+import { buildItemsRequest, type ServerSort } from './list-request';
+import {
+  createNamedCollection,
+  GROUP_META,
+  MEDIA_META,
+  readGroup,
+  readItem,
+  type RowOrigin,
+  SONG_META,
+} from './read-rows';
+import { createFilter, SORT_BY_ALBUM, SORT_BY_NAME, SORT_BY_TEXT } from './refinements';
+
+/** The kind of the items in each collection that players list as an album. */
+export const ALBUM_ITEM_KINDS = {
+  album: 'song',
+  podcast: 'podcast',
+  course: 'course',
+  audiobook: 'audiobook',
+} as const;
+export type AlbumType = keyof typeof ALBUM_ITEM_KINDS;
+
+/** One library of one player. */
+export interface LibraryScope {
+  store: LibraryStore;
+  database: Database;
+}
+
+/** How to fetch a list and read its rows. */
+export interface ListPlan<Row extends LibraryRow = LibraryRow> extends RowSource {
+  readRow(row: DmapNode): Row;
+}
+
+export function getRowOrigin({ store, database }: LibraryScope): RowOrigin {
+  return { session: store.requester.session, libraryId: database.id };
+}
+
+/** `plan` with `clauses` ahead of its own, and `filters` ahead of its sorting. */
+export function narrowPlan<Plan extends RowSource>(
+  plan: Plan,
+  { clauses, filters }: { clauses: Clause[]; filters: RowSource['refinements'] },
+): Plan {
+  return {
+    ...plan,
+    request: { ...plan.request, clauses: [...clauses, ...(plan.request.clauses ?? [])] },
+    refinements: [...filters, ...plan.refinements],
+  };
+}
+
+/** The items of `container` in its own order. Without a container, those of the whole library. */
+export function planContainerItems(
+  scope: LibraryScope,
+  container: Container | undefined,
+  kind?: MediaKind,
+): ListPlan<MediaItem> {
+  const origin = getRowOrigin(scope);
+  const meta = kind === 'song' ? SONG_META : MEDIA_META;
+  return {
+    request: { ...buildItemsRequest(scope.database.id, container?.id), meta },
+    refinements: [],
+    readRow: (row) => readItem(row, origin, kind),
+  };
+}
+
+export async function planItems(
+  scope: LibraryScope,
+  kind: MediaKind,
+  sort: ServerSort,
+): Promise<ListPlan<MediaItem>> {
+  const { catalog, profile } = scope.store;
+  const plan = planContainerItems(scope, await catalog.findContainer(scope.database, 'base'), kind);
+  const clauses = [buildKindClause(kind, profile)];
+  if (profile.canSort) {
+    // An unpaged list is fetched once, so its letter index must come with it.
+    const hasSortHeaders = sort === 'name' && !profile.canPage;
+    return { ...plan, request: { ...plan.request, clauses, sort, hasSortHeaders } };
+  }
+  const refinements = [sort === 'name' ? SORT_BY_NAME : SORT_BY_ALBUM];
+  return { ...plan, request: { ...plan.request, clauses }, refinements };
+}
+
+export async function planSongs(scope: LibraryScope): Promise<ListPlan<MediaItem>> {
+  const { catalog } = scope.store;
+  const streams = await catalog.getMusicStreams(scope.database);
+  if (!streams || streams.itemIds.length < streams.totalCount) {
+    return planItems(scope, 'song', 'name');
+  }
+  // OwnTone pages this from an index, while a media kind filter makes it read every track.
+  const plan = planContainerItems(
+    scope,
+    await catalog.findContainer(scope.database, 'song'),
+    'song',
+  );
+  const clauses = streams.itemIds.map((id) => [buildNotEqualsTerm(FIELDS.id, id)]);
+  return { ...plan, request: { ...plan.request, sort: 'name', clauses } };
+}
+
+/** Rhythmbox misparses an empty value, so the phone drops unnamed rows wherever it sorts. */
+function selectNamedRows({ store: { profile } }: LibraryScope, field: Field, kind: MediaKind) {
+  const kindClause = buildKindClause(kind, profile);
+  return profile.canSort ? [[buildNotEqualsTerm(field, '')], kindClause] : [kindClause];
+}
+
+export function planGroups(scope: LibraryScope, type: AlbumType | 'artist'): ListPlan<Collection> {
+  const origin = getRowOrigin(scope);
+  const isArtist = type === 'artist';
+  const hasName = createFilter('named', (row) => row.getText('minm') !== '');
+  return {
+    request: {
+      path: `/databases/${scope.database.id}/groups`,
+      rootTags: ['agal', 'agar'],
+      meta: GROUP_META,
+      mediaType: 'music',
+      groupType: isArtist ? 'artists' : 'albums',
+      sort: 'album',
+      hasSortHeaders: true,
+      clauses: isArtist
+        ? selectNamedRows(scope, FIELDS.artist, 'song')
+        : selectNamedRows(scope, FIELDS.album, ALBUM_ITEM_KINDS[type]),
+    },
+    refinements: scope.store.profile.canSort ? [] : [hasName, SORT_BY_NAME],
+    readRow: (row) => readGroup(row, origin, type),
+  };
+}
+
+export function planNames(
+  scope: LibraryScope,
+  type: 'artist' | 'genre' | 'composer',
+): ListPlan<Collection> {
+  const hasName = createFilter('named', (row) => row.toText() !== '');
+  return {
+    request: {
+      path: `/databases/${scope.database.id}/browse/${type}s`,
+      rootTags: ['abro'],
+      hasSortHeaders: true,
+      clauses: selectNamedRows(scope, FIELDS[type], 'song'),
+    },
+    refinements: scope.store.profile.canSort ? [] : [hasName, SORT_BY_TEXT],
+    readRow: (row) => createNamedCollection(type, scope.database.id, row.toText()),
+  };
+}
+
+export function planArtists(scope: LibraryScope): ListPlan<Collection> {
+  const isBrowsed = scope.store.profile.artistListing === 'browse';
+  return isBrowsed ? planNames(scope, 'artist') : planGroups(scope, 'artist');
+}
