@@ -1,24 +1,21 @@
-import mapKeys from 'lodash/mapKeys';
-
+import { type PlayerTxtRecord, readPlayerTxtRecord } from '@/dacp/pairing-protocol';
 import type { DiscoveredService } from '@/device/discovery';
 
 import { type SavedServer, toServerId } from './saved-server';
 
-export const PLAYER_SERVICE_TYPE = 'touch-able';
+export type DiscoveredServer = Pick<SavedServer, 'id' | 'name' | 'host' | 'port' | 'dbId'> &
+  Pick<PlayerTxtRecord, 'advertisedType' | 'product'>;
 
-export type DiscoveredServer = Pick<
-  SavedServer,
-  'id' | 'name' | 'host' | 'port' | 'dbId' | 'advertisedType'
->;
-
-export function toDiscoveredServer({ name, host, port, txt }: DiscoveredService): DiscoveredServer {
-  const { ctln, dbid, dvty } = mapKeys(txt, (_value, key) => key.toLowerCase());
+export function toDiscoveredServer(service: DiscoveredService): DiscoveredServer {
+  const { host, port, txt } = service;
+  const { name, databaseId, advertisedType, product } = readPlayerTxtRecord(txt);
   return {
-    id: toServerId(name),
-    name: ctln?.trim() || host,
+    id: toServerId(service.name),
+    name: name.trim() || host,
     host,
     port,
-    dbId: dbid ?? '',
-    advertisedType: dvty,
+    dbId: databaseId,
+    advertisedType,
+    product,
   };
 }

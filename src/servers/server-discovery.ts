@@ -4,15 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { subscribeToAbort } from '@/async/abort';
 import { sleep } from '@/async/sleep';
+import { PLAYER_SERVICE_TYPE } from '@/dacp/pairing-protocol';
 import type { Device } from '@/device/device';
 import type { LocalNetworkPermission } from '@/device/discovery';
 import type { Unsubscribe } from '@/device/unsubscribe';
 
-import {
-  type DiscoveredServer,
-  PLAYER_SERVICE_TYPE,
-  toDiscoveredServer,
-} from './discovered-server';
+import { type DiscoveredServer, toDiscoveredServer } from './discovered-server';
 import { toServerId } from './saved-server';
 
 /** The time that players get to answer a new browse. The browse itself goes on afterwards. */

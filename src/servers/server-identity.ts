@@ -74,8 +74,8 @@ export function findSavedServer(
 }
 
 export function applyDiscovery(server: SavedServer, discovered: DiscoveredServer): SavedServer {
-  const { name, ...fields } = discovered;
-  return { ...applyDefaultName(server, name), ...fields };
+  const { name, host, port, dbId, advertisedType } = discovered;
+  return { ...applyDefaultName(server, name), host, port, dbId, advertisedType };
 }
 
 export function applyResponder(

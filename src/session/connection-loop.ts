@@ -75,10 +75,7 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
       client: opened.link.client,
       initialRevision: opened.status.revision,
       onStatus: publisher.publishStatus,
-      onLibraryChange() {
-        publisher.raiseLibraryRevision();
-        publisher.publishCounters();
-      },
+      onLibraryChange: publisher.publishLibraryChange,
     });
     subscribeToAbort(monitor.signal, () =>
       connector.releaseLink(opened.link, monitor.getFailure()),

@@ -61,7 +61,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     ...options,
     sockets: device.sockets,
     guard,
-    onLogin: publisher.raiseLibraryRevision,
+    onLogin: publisher.recordLogin,
   });
   const loop = createConnectionLoop({
     connector,

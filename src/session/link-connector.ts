@@ -86,10 +86,12 @@ export function createLinkConnector(options: LinkConnectorOptions): LinkConnecto
         getLink,
         signal,
       });
-      recordLogin({ address: link.address, serverInfo: login.serverInfo });
       const unsubscribe = subscribeToAbort(signal, link.suspend);
       try {
-        return { link, capabilities: login.capabilities, status: await link.client.getStatus() };
+        const status = await link.client.getStatus();
+        // Only the status proves a resumed session, so nothing about the player is saved before it.
+        recordLogin({ address: link.address, serverInfo: login.serverInfo });
+        return { link, capabilities: login.capabilities, status };
       } catch (error) {
         link.suspend();
         if (!isTransportError(error)) resumable = undefined;

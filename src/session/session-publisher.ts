@@ -17,7 +17,9 @@ export interface SessionPublisher {
   /** Leaves the counters to the next `publishCounters` or `publishStatus`. */
   publishConnected(capabilities: Capabilities, nowPlaying: NowPlaying): void;
   publishStatus(nowPlaying: NowPlaying, isRepeat: boolean): void;
-  raiseLibraryRevision(): void;
+  /** Raises both counters for the next publication: a new session may follow a player restart. */
+  recordLogin(): void;
+  publishLibraryChange(): void;
   publishCounters(): void;
 }
 
@@ -77,8 +79,13 @@ export function createSessionPublisher(options: SessionPublisherOptions): Sessio
       if (!isRepeat) statusCount += 1;
       publishSnapshot(nowPlaying, { statusCount, libraryRevision });
     },
-    raiseLibraryRevision() {
+    recordLogin() {
+      statusCount += 1;
       libraryRevision += 1;
+    },
+    publishLibraryChange() {
+      libraryRevision += 1;
+      publishState({ libraryRevision });
     },
     publishCounters: () => publishState({ statusCount, libraryRevision }),
   };
