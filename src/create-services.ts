@@ -1,0 +1,73 @@
+import { createDacpClient } from '@/dacp/dacp-client';
+import type { Device } from '@/device/device';
+import { createDiagnostics, type Diagnostics } from '@/diagnostics/diagnostics';
+import { i18n } from '@/i18n/i18n';
+import { createNotices, type Notices } from '@/notices/notices';
+import { createPairing, type Pairing } from '@/pairing/pairing';
+import { createServers, type Servers } from '@/servers/servers';
+import { createSession, type Session } from '@/session/session';
+import { createSettings, type Settings } from '@/settings/settings';
+import { createRecordStorage, type RecordStorage } from '@/storage/record-storage';
+
+/** Everything that lives outside React. The entry point builds it once. */
+export interface Services {
+  device: Device;
+  records: RecordStorage;
+  notices: Notices;
+  settings: Settings;
+  servers: Servers;
+  pairing: Pairing;
+  session: Session;
+  diagnostics: Diagnostics;
+  /** Resolves once storage is loaded and the last server is selected. Never rejects. */
+  ready: Promise<void>;
+  /** Closes every socket, timer and listener. */
+  dispose(): void;
+}
+
+export function createServices(device: Device): Services {
+  const notices = createNotices();
+  const records = createRecordStorage(device.storage, (problem) => {
+    notices.showNotice({ message: i18n.t(`errors.storage.${problem}`) });
+  });
+  const settings = createSettings(records);
+  const servers = createServers({ device, records, createClient: createDacpClient });
+  const session = createSession({
+    device,
+    records,
+    servers,
+    settings,
+    createClient: createDacpClient,
+    onUnsupportedPlayer: () => notices.showNotice({ message: i18n.t('errors.unsupportedPlayer') }),
+  });
+  const pairing = createPairing({ device, records, servers, onPaired: session.connect });
+  const diagnostics = createDiagnostics({ device, servers, session });
+
+  // The user may have freed some storage while away.
+  const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
+    if (isForeground) void records.flushWrites();
+  });
+
+  async function loadServices() {
+    await Promise.all([settings.loadSettings(), servers.loadServers()]);
+    await session.restoreSession();
+  }
+
+  return {
+    device,
+    records,
+    notices,
+    settings,
+    servers,
+    pairing,
+    session,
+    diagnostics,
+    ready: loadServices(),
+    dispose() {
+      unsubscribeFromLifecycle();
+      diagnostics.cancelChecks();
+      pairing.cancelPairing();
+      session.dispose();
+    },
+  };
+}
