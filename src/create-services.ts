@@ -7,6 +7,7 @@ import { createPairing, type Pairing } from '@/pairing/pairing';
 import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
 import { createSettings, type Settings } from '@/settings/settings';
+import { syncLanguage } from '@/settings/sync-language';
 import { createRecordStorage, type RecordStorage } from '@/storage/record-storage';
 
 /** Everything that lives outside React. The entry point builds it once. */
@@ -31,6 +32,7 @@ export function createServices(device: Device): Services {
     notices.showNotice({ message: i18n.t(`errors.storage.${problem}`) });
   });
   const settings = createSettings(records);
+  const stopLanguageSync = syncLanguage(settings, device);
   const servers = createServers({ device, records, createClient: createDacpClient });
   const session = createSession({
     device,
@@ -65,6 +67,7 @@ export function createServices(device: Device): Services {
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
+      stopLanguageSync();
       diagnostics.cancelChecks();
       pairing.cancelPairing();
       session.dispose();

@@ -15,6 +15,8 @@ export interface GroupItemProps extends Omit<TouchableProps, 'children' | 'label
   caption?: string;
   /** Not interactive. Defaults to a chevron when the item can be pressed. */
   indicator?: ReactNode;
+  /** A control of its own, beside the pressable area. It replaces the chevron. */
+  trailing?: ReactNode;
 }
 
 export function GroupItem({
@@ -23,6 +25,7 @@ export function GroupItem({
   title,
   caption,
   indicator,
+  trailing,
   style,
   ...touchableProps
 }: GroupItemProps) {
@@ -36,21 +39,35 @@ export function GroupItem({
       {indicator}
     </>
   );
-  if (!touchableProps.onPress) return <View style={[styles.item, style]}>{content}</View>;
+  const hasChevron = indicator === undefined && trailing === undefined;
 
   return (
-    <Touchable
-      label={caption ? `${title}, ${caption}` : title}
-      style={[styles.item, style]}
-      {...touchableProps}
-    >
-      {content}
-      {indicator === undefined && <Icon name="chevron-forward" size={ICON_SIZES.small} />}
-    </Touchable>
+    <View style={styles.row}>
+      {touchableProps.onPress ? (
+        <Touchable
+          label={caption ? `${title}, ${caption}` : title}
+          style={[styles.item, style]}
+          {...touchableProps}
+        >
+          {content}
+          {hasChevron && <Icon name="chevron-forward" size={ICON_SIZES.small} />}
+        </Touchable>
+      ) : (
+        <View style={[styles.item, style]}>{content}</View>
+      )}
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  item: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   texts: { flex: 1 },
 });

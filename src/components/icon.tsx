@@ -5,6 +5,9 @@ import { useTheme } from '@/theme/theme-provider';
 import { ICON_SIZES, OVERLAY_COLORS } from '@/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+type WithoutOutline<Name> = Name extends `${infer Filled}-outline` ? Filled : never;
+/** An icon that also exists as `<name>-outline`. */
+export type FilledIconName = WithoutOutline<IconName>;
 export type IconColor = ColorRole | 'overlay';
 
 export const ICON_FONT = Ionicons.font;

@@ -12,19 +12,20 @@ export interface NavigationButtonProps {
   tone?: DiscTone;
 }
 
-/** A screen opened by a link has nothing behind it, so Back leads to Now Playing. */
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export function NavigationButton({ type, tone }: NavigationButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sideBar } = useWindowLayout();
 
   if (type === 'back') {
-    return <IconButton icon="arrow-back" tone={tone} label={t('common.back')} onPress={goBack} />;
+    return (
+      <IconButton
+        icon="arrow-back"
+        tone={tone}
+        label={t('common.back')}
+        onPress={() => router.back()}
+      />
+    );
   }
   if (sideBar !== 'drawer') return null;
   return (

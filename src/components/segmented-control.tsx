@@ -6,7 +6,7 @@ import { CORNERS, SPACING } from '@/theme/tokens';
 import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;

@@ -5,6 +5,8 @@ import type { RecordStorage } from '@/storage/record-storage';
 
 import { parseSettings, type SettingValues } from './settings-schema';
 
+export const SETTINGS_TABLE = { name: 'settings', version: 1, schema: v.unknown() };
+
 export interface Settings {
   store: StoreApi<SettingValues>;
   loadSettings(): Promise<void>;
@@ -13,7 +15,7 @@ export interface Settings {
 
 /** Each setting is one record, and only the settings that were changed are stored. */
 export function createSettings(records: RecordStorage): Settings {
-  const table = records.openTable({ name: 'settings', version: 1, schema: v.unknown() });
+  const table = records.openTable(SETTINGS_TABLE);
   const store = createStore(() => parseSettings({}));
 
   return {
