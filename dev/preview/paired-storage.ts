@@ -1,0 +1,19 @@
+import noop from 'lodash/noop';
+
+import { SETTINGS_TABLE } from '@/settings/settings';
+import type { SettingValues } from '@/settings/settings-schema';
+import { createRecordStorage } from '@/storage/record-storage';
+import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
+import { type SeededPairing, seedPairing } from '@dev/stand-ins/seed-pairing';
+
+/** The storage of a phone that is paired with `players`. It launches into the last of them. */
+export async function createPairedStorage(
+  players: SeededPairing[],
+  settings: Partial<SettingValues> = {},
+): Promise<Map<string, string>> {
+  const storage = createMemoryStorage();
+  for (const player of players) await seedPairing(storage, player);
+  const settingsTable = createRecordStorage(storage, noop).openTable(SETTINGS_TABLE);
+  for (const [key, value] of Object.entries(settings)) await settingsTable.writeRecord(key, value);
+  return storage.entries;
+}
