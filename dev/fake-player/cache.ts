@@ -1,3 +1,5 @@
+export type Cache<Value> = ReturnType<typeof createCache<Value>>;
+
 /** Memoizes by string key. Past `maxSize` entries, the oldest one is evicted. */
 export function createCache<Value>(maxSize = Infinity) {
   const values = new Map<string, Value>();

@@ -12,7 +12,7 @@ export function createPlayerReaders(state: PlayerState) {
   /** Searches the main library first, then the shared ones and radio. */
   function locateTrack(title: string) {
     for (const database of catalog.getDatabases()) {
-      const [track] = database.list.findByField('dmap.itemname', title);
+      const track = database.list.tracks.find((candidate) => candidate.title === title);
       if (track) return { track, database };
     }
     throw new Error(`No track has the title "${title}"`);

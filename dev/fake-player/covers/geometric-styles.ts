@@ -87,18 +87,18 @@ export const drawHalftone: CoverStyle = (canvas, [ink, deep, main, glow, paper],
   }
 };
 
-export const drawBars: CoverStyle = (canvas, [ink, deep, main, glow, paper], random) => {
-  const barCount = random.getInteger(6, 9);
-  const pitch = 0.8 / barCount;
-  const width = pitch * 0.76;
-  const rotation = random.pickOne([0, 0, PI / 4, -PI / 12]);
-  const ramp = createRamp([main, glow, paper, glow, main]);
-  canvas.fill(WHOLE_CANVAS, createRamp([ink, deep]));
+export const drawBars: CoverStyle = (canvas, palette, random) => {
+  const [ink, deep, main] = palette;
+  const barCount = random.getInteger(9, 13);
+  const [frequency, phase] = [random.getFloat(3.5, 6.5), random.getFloat(0, 2 * PI)];
+  const ramp = createRamp([...palette, main, deep, ink]);
   for (let index = 0; index < barCount; index++) {
-    const height = 0.16 + Math.sin(((index + 0.5) / barCount) * PI) * random.getFloat(0.15, 0.55);
-    const top = 0.5 - height / 2 + random.getFloat(-0.07, 0.07);
-    const bar = createRectangle(0.1 + (index + 0.12) * pitch, top, width, height, width / 2);
-    canvas.fill(rotateShape(bar, rotation), ramp(index / (barCount - 1)));
+    const left = index / barCount;
+    const offsetY = 0.2 * Math.sin(frequency * left + phase);
+    canvas.fill(
+      (x) => left - x,
+      (y) => ramp(y + offsetY),
+    );
   }
 };
 

@@ -69,7 +69,7 @@ export function createMixer(
     );
     for (const channel of channels) {
       if (!isOwntone) channel.level = Math.min(channel.level, masterVolume);
-      const ratio = channel.level === masterVolume ? 1 : channel.level / (masterVolume || Infinity);
+      const ratio = channel.level === masterVolume ? 1 : channel.level / masterVolume;
       channel.relativeLevel = quantize(Math.fround(ratio) * 100);
     }
   }

@@ -56,8 +56,8 @@ export function createPlayerState(options: PlayerStateOptions) {
   };
 
   changes.subscribe((kind) => {
-    const { wakingChanges, wakesForOwnCommands, reportsLibraryChanges } = profile.poll;
-    if (kind === 'library' && reportsLibraryChanges) state.libraryRevision.increment();
+    const { wakingChanges, wakesForOwnCommands, libraryChanges } = profile.poll;
+    if (libraryChanges.includes(kind)) state.libraryRevision.increment();
     if (wakingChanges.includes(kind)) {
       state.statusRevision.increment(wakesForOwnCommands ? null : state.activeSessionId);
     }

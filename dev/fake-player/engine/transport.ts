@@ -88,6 +88,7 @@ export function createTransport(
   function finishTrack() {
     if (!queue.getCurrent()) return;
     recordCurrentAsPlayed(true);
+    emitChange('playCount');
     if (!loadNextEntry(repeatMode === 'one')) return;
     playFrom(0, 0);
     emitChange('playback');

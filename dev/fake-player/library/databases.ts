@@ -56,6 +56,8 @@ function importTracks({ profile, restartCount }: DatabaseSource, library: FakeLi
       album: track.album || missingTagText.album,
       genre: track.genre || missingTagText.genre,
     };
+    // OwnTone keeps a podcast together by giving its episodes no album artist.
+    if (track.kind === 'podcast') return { ...imported, albumArtist: '' };
     if (profile.family !== 'rhythmbox') return imported;
     const albumId = albumIdsByName.getOrCompute(imported.album, hashAlbumName);
     return { ...imported, albumId, albumArtist: imported.artist, composer: '' };

@@ -27,13 +27,15 @@ const OWNTONE_COLUMNS: Record<string, string> = {
   'daap.songartist': 'album_artist',
   'daap.songartistid': 'songartistid',
   'daap.songalbumartist': 'album_artist',
+  'daap.songdatakind': 'data_kind',
+  'daap.songcompilation': 'compilation',
   'daap.songgenre': 'genre',
   'daap.songcomposer': 'composer',
   'com.apple.itunes.mediakind': 'media_kind',
   'com.apple.itunes.extended-media-kind': 'media_kind',
 };
 
-const isNumericTerm = (term: QueryTerm) => term.field.endsWith('id') || isMediaKindTerm(term);
+const isNumericTerm = (term: QueryTerm) => /(id|kind|compilation)$/.test(term.field);
 
 /** Only the length of the result matters. */
 function toOwntoneSql(node: QueryNode): string {
@@ -67,6 +69,9 @@ function validateTerm({ query }: Profile, term: QueryTerm) {
 }
 
 function adaptToOwntone(root: QueryNode): QueryNode {
+  if (listTerms(root).some(({ field, value }) => field === 'daap.songalbumid' && value === '0')) {
+    throw new InvalidQueryError('album id 0 matches every track');
+  }
   const sqlBytes = Buffer.byteLength(toOwntoneSql(root));
   if (sqlBytes < OWNTONE_SQL_BUFFER_BYTES) return root;
   throw new InvalidQueryError(`${sqlBytes} bytes of SQL overflow ${OWNTONE_SQL_BUFFER_BYTES}`);

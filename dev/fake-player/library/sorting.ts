@@ -2,22 +2,24 @@ import { createCache } from '@dev/fake-player/cache';
 
 import type { Track } from './track';
 
-/** The index letter of names that start with no Latin letter. They sort last. */
-const NON_LETTER = '0';
+/** The index letter of names that do not start with A to Z. They sort last. */
+export const NON_LETTER = '0';
 
-export function foldText(text: string): string {
-  return text
+/** An arbitrary but stable order, like that of Rhythmbox's unsorted lists. */
+export const HASH_TABLE_ORDER = 'hashTable';
+
+/** OwnTone's sort tag: no leading article or bracket, and numbers padded to sort by value. */
+export function getSortName(name: string): string {
+  return name
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .replace(/^(?:(?:an?|the) |[[('"])(?=.)/i, '')
+    .replace(/\d+/g, padNumber);
 }
 
-/** Ignores case, accents and a leading article or bracket, and orders numbers by value. */
+/** Ignores case. Names that start with a letter of any script come first. */
 function getCollationKey(name: string): string {
-  const key = foldText(name)
-    .replace(/^(?:(?:an?|the) |[[('"])(?=.)/, '')
-    .replace(/\d+/g, padNumber);
-  return /^[a-z]/.test(key) ? key : `~${key}`;
+  const key = getSortName(name).toLowerCase();
+  return /^\p{L}/u.test(key) ? key : `\uffff${key}`;
 }
 
 function padNumber(value: number | string): string {
@@ -52,6 +54,7 @@ export function createCollator() {
     album: getAlbumKey,
     artist: (track) => [getKey(track.albumArtist), getAlbumKey(track)].join('\0'),
     releasedate: (track) => track.dateAdded,
+    [HASH_TABLE_ORDER]: (track) => Math.imul(track.id, 0x9e3779b1),
   };
 
   return {
@@ -69,7 +72,7 @@ export function createCollator() {
       const ranges: LetterRange[] = [];
       names.forEach((name, index) => {
         const initial = getKey(name).charAt(0);
-        const letter = initial === '~' ? NON_LETTER : initial.toUpperCase();
+        const letter = /[a-z]/.test(initial) ? initial.toUpperCase() : NON_LETTER;
         const lastRange = ranges.at(-1);
         if (lastRange?.letter === letter) lastRange.rowCount += 1;
         else ranges.push({ letter, firstIndex: index, rowCount: 1 });

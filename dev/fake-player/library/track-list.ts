@@ -37,15 +37,16 @@ export function createTrackList(
   const selections = createCache<readonly Track[]>(MAX_CACHED_SELECTIONS);
 
   function findByField(field: string, value: FieldValue): Track[] {
-    const { readValue } = matcher.getField(field);
-    return indexes.getOrCompute(field, () => groupTracks(tracks, readValue)).get(value) ?? [];
+    const { readValue, parseValue } = matcher.getField(field);
+    const index = indexes.getOrCompute(field, () => groupTracks(tracks, readValue));
+    return index.get(parseValue(`${value}`)) ?? [];
   }
 
   /** A superset of the matches, taken from the indexes. Null when the query needs a full scan. */
   function findCandidates(node: QueryNode): Track[] | null {
     if (node.type === 'term') {
       if (!matcher.isEqualityTerm(node) || isMediaKindTerm(node)) return null;
-      return findByField(node.field, matcher.getField(node.field).parseValue(node.value));
+      return findByField(node.field, node.value);
     }
     const lists = node.operands.map(findCandidates).filter((list) => list !== null);
     if (node.type === 'and') return minBy(lists, (list) => list.length) ?? null;

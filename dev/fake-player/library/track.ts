@@ -49,6 +49,8 @@ export interface Track {
   cover: CoverSpec | null;
 }
 
+export const isCompilation = (track: Track) => track.albumArtist === 'Various Artists';
+
 /** A stable unsigned 64-bit id. */
 export function hashToId(text: string): bigint {
   return createHash('md5').update(text).digest().readBigUInt64BE();

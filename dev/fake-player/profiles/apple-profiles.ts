@@ -51,7 +51,7 @@ export const ITUNES_12: Profile = {
     holdsFutureRevision: true,
     isTiedToSession: true,
     tickIntervalMs: null,
-    reportsLibraryChanges: true,
+    libraryChanges: ['library', 'playCount'],
   },
   control: {
     unsupportedCommands: ['items'],
@@ -62,6 +62,8 @@ export const ITUNES_12: Profile = {
     resumesOnNavigation: false,
     minRating: 0,
     ratesOnlyCurrentTrack: false,
+    cueShufflesLibrary: false,
+    reportsPlayingContainer: true,
     maxHistoryLength: 200,
     hasMultipleSpeakers: true,
     speakerPasswordStatus: 500,
@@ -83,6 +85,7 @@ export const ITUNES_12: Profile = {
   query: {
     fields: [...BASIC_QUERY_FIELDS, 'dmap.persistentid', 'com.apple.itunes.extended-media-kind'],
     hasWildcards: true,
+    ignoresCase: false,
     foldsAccents: true,
     reservedCharacters: ['*', '\\'],
     maxTermCount: Infinity,
@@ -103,5 +106,6 @@ export const ITUNES_10 = extendProfile(ITUNES_12, {
 export const MUSIC = extendProfile(ITUNES_12, {
   service: { deviceType: 'Music', advertisesWhileUnpaired: false, changesPortOnRestart: true },
   http: { serverHeader: 'DAAP-Server: Music/1.7 (macOS)', acceptsEncodedQuotes: false },
+  control: { cueShufflesLibrary: true, reportsPlayingContainer: false },
   library: { kinds: ['song'] },
 });

@@ -12,6 +12,7 @@ export type ChangeKind =
   | 'speakers'
   | 'queue'
   | 'rating'
+  | 'playCount'
   | 'library'
   | 'pairing'
   | 'lifecycle';
@@ -64,7 +65,8 @@ export interface Profile {
     isTiedToSession: boolean;
     /** The revision also rises at this interval while playing. */
     tickIntervalMs: number | null;
-    reportsLibraryChanges: boolean;
+    /** The changes that raise the library revision. */
+    libraryChanges: ChangeKind[];
   };
 
   control: {
@@ -81,6 +83,9 @@ export interface Profile {
     /** Lower ratings are ignored. */
     minRating: number;
     ratesOnlyCurrentTrack: boolean;
+    /** With shuffle on, `cue` continues with the whole library and not with its query. */
+    cueShufflesLibrary: boolean;
+    reportsPlayingContainer: boolean;
     maxHistoryLength: number;
     hasMultipleSpeakers: boolean;
     speakerPasswordStatus: number;
@@ -106,6 +111,8 @@ export interface Profile {
   query: {
     fields: string[];
     hasWildcards: boolean;
+    /** In terms that ask for equality. Wildcard terms always ignore case. */
+    ignoresCase: boolean;
     foldsAccents: boolean;
     /** Characters that a value cannot hold, since no escape for them is known. */
     reservedCharacters: string[];

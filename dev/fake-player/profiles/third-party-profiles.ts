@@ -5,7 +5,7 @@ const VISUALIZER_PROPERTIES = ['dacp.visualizer', 'dacp.fullscreen'];
 
 const THIRD_PARTY = extendProfile(ITUNES_12, {
   http: { requiredHeaders: [] },
-  poll: { isTiedToSession: false },
+  poll: { isTiedToSession: false, libraryChanges: ['library'] },
   control: { ignoredProperties: VISUALIZER_PROPERTIES, hasMultipleSpeakers: false },
   library: { mainDatabaseId: 1, kinds: ['song'], hasGenius: false, hasSharedLibraries: false },
 });
@@ -62,7 +62,7 @@ export const OWNTONE = extendProfile(THIRD_PARTY, {
   poll: {
     wakingChanges: ['playback', 'seek', 'trackRestart', 'shuffle', 'volume', 'speakers', 'queue'],
     holdsFutureRevision: false,
-    reportsLibraryChanges: false,
+    libraryChanges: [],
   },
   control: {
     unsupportedCommands: ['set-genius-seed', 'items'],
@@ -81,7 +81,13 @@ export const OWNTONE = extendProfile(THIRD_PARTY, {
     omitsEmptyValues: true,
     missingTagText: { artist: 'Unknown artist', album: 'Unknown album', genre: 'Unknown genre' },
   },
-  query: { reservedCharacters: [], maxTermCount: 64, invalidQueryResult: 'everything' },
+  query: {
+    fields: [...ITUNES_12.query.fields, 'daap.songdatakind', 'daap.songcompilation'],
+    ignoresCase: true,
+    reservedCharacters: [],
+    maxTermCount: 64,
+    invalidQueryResult: 'everything',
+  },
 });
 
 /** Observed on Rhythmbox 3.4.6. */
@@ -94,7 +100,7 @@ export const RHYTHMBOX = extendProfile(THIRD_PARTY, {
     tagWidths: { asai: 4, msma: 4 },
   },
   session: { loginRefusalStatus: 403 },
-  poll: { wakingChanges: ['playback'], tickIntervalMs: 1000, reportsLibraryChanges: false },
+  poll: { wakingChanges: ['playback'], tickIntervalMs: 1000, libraryChanges: [] },
   control: {
     unsupportedCommands: [
       ...UP_NEXT_COMMANDS,
@@ -106,6 +112,7 @@ export const RHYTHMBOX = extendProfile(THIRD_PARTY, {
       'setspeakers',
     ],
     unsupportedStatus: 400,
+    resumesOnNavigation: true,
     ignoredProperties: [
       ...VISUALIZER_PROPERTIES,
       'dacp.playingtime',
@@ -132,6 +139,7 @@ export const RHYTHMBOX = extendProfile(THIRD_PARTY, {
       'com.apple.itunes.mediakind',
     ],
     hasWildcards: false,
+    ignoresCase: true,
     foldsAccents: false,
     reservedCharacters: ['\\'],
     invalidQueryResult: 'nothing',

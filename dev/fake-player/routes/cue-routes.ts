@@ -2,6 +2,7 @@ import { createEntries, type QueueEntry } from '@dev/fake-player/engine/play-que
 import type { PlayerState } from '@dev/fake-player/engine/player-state';
 import { startQueue } from '@dev/fake-player/engine/queue-commands';
 import { MATCH_ALL } from '@dev/fake-player/library/query-parser';
+import { HASH_TABLE_ORDER } from '@dev/fake-player/library/sorting';
 import type { HttpRequest, HttpResponse } from '@dev/fake-player/wire/http-messages';
 
 import { readInteger, readQuery, readSortOrder, readSourceDatabase } from './parameters';
@@ -27,7 +28,8 @@ function selectEntries(state: PlayerState, request: HttpRequest): QueueEntry[] {
   if (query === MATCH_ALL) return [];
   const database = readSourceDatabase(state, request);
   const defaultOrder = family === 'apple' ? 'album' : null;
-  const order = family === 'rhythmbox' ? null : readSortOrder(state, request, defaultOrder);
+  const order =
+    family === 'rhythmbox' ? HASH_TABLE_ORDER : readSortOrder(state, request, defaultOrder);
   return createEntries(database.list.select(query, order), database);
 }
 
@@ -43,7 +45,7 @@ function playCueOnRhythmbox(state: PlayerState, request: HttpRequest): HttpRespo
 
 /** `index` counts in the whole queue, which still has its old entries without `clear-first`. */
 function playCue(state: PlayerState, request: HttpRequest): HttpResponse {
-  const { profile, queue, transport } = state;
+  const { profile, catalog, queue, transport } = state;
   const { params } = request;
   if (!params.has('query') && profile.family === 'apple') return { status: 501 };
   const index = params.has('index') ? readInteger(request, 'index') : null;
@@ -63,6 +65,9 @@ function playCue(state: PlayerState, request: HttpRequest): HttpResponse {
   }
   const entry = index === null ? undefined : queue.getSequentialEntries()[index];
   if (index !== null && !entry) return createCueResponse(state, false);
+  if (profile.control.cueShufflesLibrary && queue.isShuffled()) {
+    queue.append(createEntries(catalog.getSongs(), catalog.getMainDatabase()));
+  }
   transport.stop();
   return createCueResponse(state, startQueue(state, entry));
 }

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import { createCache } from '@dev/fake-player/cache';
+import { createCache, type Cache } from '@dev/fake-player/cache';
 import type { PlayerState } from '@dev/fake-player/engine/player-state';
 import type { Database } from '@dev/fake-player/library/databases';
 import type { Track } from '@dev/fake-player/library/track';
@@ -15,12 +15,11 @@ import { ProtocolViolation, SERVER_ERROR, type RouteHandler, type Routes } from 
 /** A group's `miid` is this offset plus the id of its first track, which supplies its artwork. */
 export const GROUP_ID_OFFSET = 10_000_000;
 
-type NameProperty = 'album' | 'albumArtist' | 'artist' | 'genre' | 'composer';
+type NameProperty = 'title' | 'album' | 'albumArtist' | 'artist' | 'genre' | 'composer';
 
 interface Grouping {
   keyProperty: 'albumId' | 'artistId' | NameProperty;
-  /** Null keeps the order of the library. */
-  sortProperty: NameProperty | null;
+  sortProperty: NameProperty;
 }
 
 const GROUP_TYPES = {
@@ -28,10 +27,7 @@ const GROUP_TYPES = {
   artists: { rootTag: 'agar', field: 'daap.songartistid', id: 'artistId', name: 'albumArtist' },
 } as const;
 
-const groupsBySelection = new WeakMap<
-  readonly Track[],
-  ReturnType<typeof createCache<TrackGroup[]>>
->();
+const groupsBySelection = new WeakMap<readonly Track[], Cache<TrackGroup[]>>();
 
 function selectGroups(
   state: PlayerState,
@@ -42,12 +38,16 @@ function selectGroups(
   const tracks = database.list.select(readQuery(state, request), null);
   const cache = groupsBySelection.get(tracks) ?? createCache<TrackGroup[]>();
   groupsBySelection.set(tracks, cache);
-  return cache.getOrCompute(`${keyProperty} ${sortProperty}`, () => {
+  const isSorted =
+    state.profile.family !== 'rhythmbox' || request.params.has('include-sort-headers');
+  return cache.getOrCompute([keyProperty, sortProperty, isSorted].join(), () => {
     const groupsByKey = groupTracks(tracks, (track) => track[keyProperty]);
     groupsByKey.delete('');
     const groups = [...groupsByKey.values()];
-    if (sortProperty === null) return groups;
-    return state.catalog.collator.sortByName(groups, ([track]) => track[sortProperty]);
+    if (!isSorted) return groups;
+    const { sortByName } = state.catalog.collator;
+    const groupsByAlbum = sortByName(groups, ([track]) => track.album);
+    return sortByName(groupsByAlbum, ([track]) => track[sortProperty]);
   });
 }
 
@@ -82,7 +82,12 @@ const listGroups: RouteHandler = (state, request, [databaseId]) => {
     });
   }
 
-  const sortProperty = request.params.get('sort') === 'artist' ? 'albumArtist' : type.name;
+  // OwnTone applies `sort=name` to the title of one of the group's tracks.
+  const sortProperties: Record<string, NameProperty> = {
+    artist: 'albumArtist',
+    name: family === 'owntone' && typeName === 'albums' ? 'title' : type.name,
+  };
+  const sortProperty = sortProperties[request.params.get('sort') ?? ''] ?? type.name;
   return createPagedResponse(state, request, {
     rootTag: type.rootTag,
     rows: selectGroups(state, request, database, { keyProperty: type.id, sortProperty }),
@@ -96,8 +101,7 @@ function createBrowseHandler(listTag: string, property: NameProperty): RouteHand
     const { family } = state.profile;
     if (family === 'rhythmbox' && property === 'composer') return SERVER_ERROR;
     const keyProperty = family === 'owntone' && property === 'artist' ? 'albumArtist' : property;
-    const isSorted = family !== 'rhythmbox' || request.params.has('include-sort-headers');
-    const grouping = { keyProperty, sortProperty: isSorted ? keyProperty : null };
+    const grouping = { keyProperty, sortProperty: keyProperty };
     const getName = ([track]: TrackGroup) => track[keyProperty];
     return createPagedResponse(state, request, {
       rootTag: 'abro',

@@ -1,6 +1,7 @@
 import type { PlayerState } from '@dev/fake-player/engine/player-state';
 import type { Container, Database } from '@dev/fake-player/library/databases';
-import { isMediaKindTerm, listTerms, MATCH_ALL } from '@dev/fake-player/library/query-parser';
+import { isMediaKindTerm, listTerms } from '@dev/fake-player/library/query-parser';
+import { HASH_TABLE_ORDER } from '@dev/fake-player/library/sorting';
 import type { Track } from '@dev/fake-player/library/track';
 import type { HttpRequest } from '@dev/fake-player/wire/http-messages';
 
@@ -27,7 +28,10 @@ function selectItems(
     const tracks = list.select(query, order);
     return order === 'releasedate' ? [...tracks].reverse() : tracks;
   }
-  if (family === 'rhythmbox' && type !== 'base') return list.select(MATCH_ALL, null);
+  if (family === 'rhythmbox') {
+    if (type !== 'base') return list.tracks;
+    return list.select(query, readSortOrder(state, request, HASH_TABLE_ORDER));
+  }
   if (family === 'dacpNet') {
     const terms = listTerms(query);
     if (terms.length > 0 && terms.every(isMediaKindTerm)) return [];
@@ -52,11 +56,7 @@ function createItemsResponse(
 const listDatabaseItems: RouteHandler = (state, request, [databaseId]) => {
   const { family } = state.profile;
   const database = getDatabase(state, databaseId);
-  // Rhythmbox walks its database here, whatever the query, in another order than its container.
-  const rows =
-    family === 'rhythmbox'
-      ? [...database.list.tracks].reverse()
-      : selectItems(state, request, { list: database.list, type: 'base' });
+  const rows = selectItems(state, request, { list: database.list, type: 'base' });
   const rootTag = family === 'dacpNet' ? 'apso' : 'adbs';
   return createItemsResponse(state, request, { rootTag, database, rows });
 };

@@ -1,5 +1,5 @@
 import type { PlayerState } from '@dev/fake-player/engine/player-state';
-import type { LetterRange } from '@dev/fake-player/library/sorting';
+import { NON_LETTER, type LetterRange } from '@dev/fake-player/library/sorting';
 import type { DmapElement, DmapValue } from '@dev/fake-player/wire/dmap-encoder';
 import type { HttpRequest, HttpResponse } from '@dev/fake-player/wire/http-messages';
 
@@ -40,17 +40,22 @@ function selectPage<Row>({ profile }: PlayerState, { params }: HttpRequest, rows
 }
 
 function encodeSortHeaders<Row>(
-  { catalog }: PlayerState,
+  { profile, catalog }: PlayerState,
   rows: readonly Row[],
   getName: (row: Row) => string,
 ): DmapElement[] {
   const ranges =
     letterRangesByList.get(rows) ?? catalog.collator.getLetterRanges(rows.map(getName));
   letterRangesByList.set(rows, ranges);
-  return ranges.map(({ letter, firstIndex, rowCount }) => [
-    'mlit',
-    Object.entries({ mshc: letter.charCodeAt(0), mshi: firstIndex, mshn: rowCount }),
-  ]);
+  // OwnTone always ends with the non-letter range, even when that is empty.
+  const hasEmptyRange = profile.family === 'owntone' && ranges.at(-1)?.letter !== NON_LETTER;
+  const emptyRange = { letter: NON_LETTER, firstIndex: rows.length, rowCount: 0 };
+  return (hasEmptyRange ? [...ranges, emptyRange] : ranges).map(
+    ({ letter, firstIndex, rowCount }) => [
+      'mlit',
+      Object.entries({ mshc: letter.charCodeAt(0), mshi: firstIndex, mshn: rowCount }),
+    ],
+  );
 }
 
 /** Lazy, so that the elements of a million rows never exist at once. */

@@ -56,8 +56,11 @@ const setProperty: RouteHandler = (state, request) => {
   const entry = Object.entries(WRITABLE_PROPERTIES).find(([name]) => request.params.has(name));
   if (!entry) throw new ProtocolViolation('Unknown property', NO_CONTENT);
   const [name, { maxValue, setValue }] = entry;
-  const value = readInteger(request, name);
-  if (value < 0 || value > maxValue) {
+  const value =
+    state.profile.family === 'touchRemote'
+      ? readInteger(request, name)
+      : Number.parseInt(request.params.get(name) ?? '', 10);
+  if (!(value >= 0 && value <= maxValue)) {
     throw new ProtocolViolation(`${name} must be 0 to ${maxValue}, got ${value}`, NO_CONTENT);
   }
   if (!state.profile.control.ignoredProperties.includes(name)) setValue(state, value, request);

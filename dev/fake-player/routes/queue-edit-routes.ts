@@ -1,3 +1,4 @@
+import type { PlayerState } from '@dev/fake-player/engine/player-state';
 import {
   enqueueLast,
   enqueueNext,
@@ -24,6 +25,11 @@ const ADD_MODES: Record<number, AddMode> = {
   5: 'append',
 };
 
+/** Positions are relative to the current track, so a stopped OwnTone cannot resolve them. */
+function acceptsPositions({ profile, queue }: PlayerState): boolean {
+  return profile.family !== 'owntone' || queue.getCurrent() !== null;
+}
+
 const addEntries: RouteHandler = (state, request) => {
   const { profile, queue, transport } = state;
   const isOwntone = profile.family === 'owntone';
@@ -40,6 +46,7 @@ const addEntries: RouteHandler = (state, request) => {
     return hasStarted ? NO_CONTENT : failure;
   }
   if (entries.length === 0) return failure;
+  if (mode === 'next' && !acceptsPositions(state)) return failure;
   if (mode === 'next') enqueueNext(state, entries);
   else enqueueLast(state, entries);
   if (isOwntone) transport.play();
@@ -50,20 +57,21 @@ const jumpToEntry: RouteHandler = (state, request) => {
   const { profile, queue, transport } = state;
   const index = readInteger(request, 'index');
   const isFromHistory = request.params.get('mode') === '-1';
-  const playedEntry = transport.getPlayedEntries().at(-1 - index);
+  const findPlayedEntry = () => transport.getPlayedEntries().at(-1 - index);
 
   if (profile.family === 'owntone') {
-    const position = queue.getCurrent() ? index : index + 1;
-    const entry = isFromHistory ? playedEntry : queue.getEntryAt(position);
-    // It stops before it looks for the entry, and finds only entries that are still queued.
+    const upcomingEntry = queue.getEntryAt(queue.getCurrent() ? index : index + 1);
+    // It stops first, which makes the current track index 0 of the history. It then finds only
+    // entries that are still queued.
     transport.stop();
+    const entry = isFromHistory ? findPlayedEntry() : upcomingEntry;
     const queuedEntry = queue.getEntries().find((candidate) => candidate === entry);
     return createCueResponse(state, transport.startEntry(queuedEntry));
   }
   if (!isFromHistory && index >= 0) {
     return createCueResponse(state, transport.startEntry(queue.getEntryAt(index)));
   }
-  const entry = isFromHistory ? playedEntry : transport.getPlayedEntries().at(index);
+  const entry = isFromHistory ? findPlayedEntry() : transport.getPlayedEntries().at(index);
   if (!entry) return createCueResponse(state, false);
   enqueueNext(state, [entry]);
   return createCueResponse(state, transport.startEntry(queue.getEntryAt(1)));
@@ -73,16 +81,19 @@ const removeEntry: RouteHandler = (state, { params }) => {
   // Only the first number of a list is read.
   const position = Number.parseInt(params.get('items') ?? '', 10);
   if (!(position >= 1)) throw new ProtocolViolation('Parameter items must be a position above 0');
-  removeAtPosition(state, position);
+  if (acceptsPositions(state)) removeAtPosition(state, position);
   return NO_CONTENT;
 };
 
-const moveEntry: RouteHandler = ({ profile, queue }, { params }) => {
-  const pairPattern = /^'edit-param\.move-pair:([1-9]\d*),(\d+)'$/;
+const moveEntry: RouteHandler = (state, { params }) => {
+  const { profile, queue } = state;
+  const pairPattern = /^'edit-param\.move-pair:(-?\d+),(-?\d+)'$/;
   const [, fromPosition, afterPosition] = pairPattern.exec(params.get('edit-params') ?? '') ?? [];
   if (!fromPosition) throw new ProtocolViolation('Parameter edit-params is malformed');
-  const isIgnored = profile.family === 'owntone' && !queue.getCurrent();
-  if (!isIgnored) queue.move(Number(fromPosition), Number(afterPosition));
+  if (profile.family !== 'owntone' && (Number(fromPosition) < 1 || Number(afterPosition) < 0)) {
+    throw new ProtocolViolation('Only OwnTone is known to move entries outside Up Next');
+  }
+  if (acceptsPositions(state)) queue.move(Number(fromPosition), Number(afterPosition));
   return NO_CONTENT;
 };
 

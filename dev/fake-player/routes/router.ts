@@ -50,6 +50,9 @@ function validateRequest({ profile }: PlayerState, { method, target, headers }: 
   if (method !== 'GET' || /[^!-~]|#|%(?![\dA-F]{2})/i.test(target)) {
     throw new ProtocolViolation('Malformed request line');
   }
+  if (/&[^=&]*(&|$)/.test(target)) {
+    throw new ProtocolViolation('Unescaped "&" in a parameter value', SERVER_ERROR);
+  }
   const missingHeader = requiredHeaders.find((name) => !(name in headers));
   if (missingHeader) throw new ProtocolViolation(`Missing header ${missingHeader}`);
   if (!acceptsEncodedQuotes && target.includes('%27')) {

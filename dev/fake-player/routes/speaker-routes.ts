@@ -12,6 +12,9 @@ import {
   type Routes,
 } from './responses';
 
+/** What OwnTone reports for an inactive speaker when it divides by a master volume of 0. */
+const INFINITE_LEVEL = 2 ** 31;
+
 /** Rhythmbox stores the volume as a single-precision fraction, and rounds up when it reports it. */
 export function getReportedVolume({ profile, mixer }: PlayerState): number {
   const volume = mixer.getMasterVolume();
@@ -44,13 +47,14 @@ const listSpeakers: RouteHandler = (state) => {
   }
   const rows = state.mixer.getChannels().map((channel): DmapElement => {
     const showsVideo = family === 'apple' && (channel.isTvBox || channel.id === '0');
+    const level = control.hasMultipleSpeakers ? channel.relativeLevel : channel.level;
     const tags = {
       caia: channel.isActive || undefined,
       cahp: channel.failure === 'needsPassword' || undefined,
       caiv: showsVideo || undefined,
       minm: channel.name,
       msma: BigInt(channel.id),
-      cmvo: Math.round(control.hasMultipleSpeakers ? channel.relativeLevel : channel.level),
+      cmvo: Number.isFinite(level) ? Math.round(level) : INFINITE_LEVEL,
     };
     return ['mdcl', Object.entries(tags)];
   });

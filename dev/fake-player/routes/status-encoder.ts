@@ -38,8 +38,10 @@ function getNowPlayingIds({ profile, queue }: PlayerState, { track, source }: Qu
     }
     case 'dacpNet':
       return [source.databaseId, source.containerId, queue.getSequentialIndex(), track.id];
-    default:
-      return [source.databaseId, source.containerId, track.containerItemId, track.id];
+    default: {
+      const containerId = profile.control.reportsPlayingContainer ? source.containerId : 0;
+      return [source.databaseId, containerId, track.containerItemId, track.id];
+    }
   }
 }
 

@@ -1,7 +1,8 @@
 import type { PlayerState } from '@dev/fake-player/engine/player-state';
 import type { Database } from '@dev/fake-player/library/databases';
 import { toPersistentId } from '@dev/fake-player/library/query-matcher';
-import { MEDIA_KIND_CODES, type Track } from '@dev/fake-player/library/track';
+import { getSortName } from '@dev/fake-player/library/sorting';
+import { isCompilation, MEDIA_KIND_CODES, type Track } from '@dev/fake-player/library/track';
 import type { DmapElement } from '@dev/fake-player/wire/dmap-encoder';
 
 type TrackField = [tag: string, readValue: (track: Track) => string | number | bigint | boolean];
@@ -12,13 +13,19 @@ const TAGS_SENT_WHEN_ZERO = ['asdk'];
 const toSeconds = (timeMs: number) => Math.floor(timeMs / 1000);
 const hasVideo = ({ kind }: Track) => kind === 'movie' || kind === 'rental' || kind === 'tvshow';
 
+const SORT_NAME_FIELDS: Record<string, TrackField> = {
+  'daap.sortname': ['assn', (track) => getSortName(track.title)],
+};
+
 /** Fields by `meta` name. */
 function createTrackFields(state: PlayerState, database: Database): Record<string, TrackField> {
   const { profile, catalog } = state;
   const ratingDivisor = profile.family === 'rhythmbox' ? 20 : 1;
+  const claimsCover = (track: Track) => track.cover !== null || profile.family === 'owntone';
   const getRating = (track: Track) =>
     database.kind === 'main' ? catalog.getRating(track) : track.rating;
   return {
+    ...(profile.family === 'owntone' && SORT_NAME_FIELDS),
     'dmap.itemid': ['miid', (track) => track.id],
     'dmap.itemname': ['minm', (track) => track.title],
     'dmap.persistentid': ['mper', (track) => toPersistentId(profile, track.id)],
@@ -33,7 +40,7 @@ function createTrackFields(state: PlayerState, database: Database): Record<strin
     'daap.songdescription': ['asdt', (track) => track.description],
     'daap.songcontentdescription': ['ascn', (track) => track.description],
     'daap.songtime': ['astm', (track) => track.durationMs],
-    'daap.songtracknumber': ['astn', (track) => track.trackNumber],
+    'daap.songtracknumber': ['astn', (track) => (track.seriesName ? 0 : track.trackNumber)],
     'daap.songdiscnumber': ['asdn', (track) => track.discNumber],
     'daap.songyear': ['asyr', (track) => track.year],
     'daap.songuserrating': ['asur', (track) => Math.floor(getRating(track) / ratingDivisor)],
@@ -41,9 +48,9 @@ function createTrackFields(state: PlayerState, database: Database): Record<strin
     'daap.songdatereleased': ['asdr', (track) => toSeconds(track.dateAdded)],
     'daap.songdisabled': ['asdb', () => false],
     'daap.songdatakind': ['asdk', (track) => track.kind === 'station'],
-    'daap.songcompilation': ['asco', (track) => track.albumArtist === 'Various Artists'],
-    'daap.songextradata': ['ased', (track) => track.cover !== null],
-    'daap.songartworkcount': ['asac', (track) => track.cover !== null],
+    'daap.songcompilation': ['asco', isCompilation],
+    'daap.songextradata': ['ased', claimsCover],
+    'daap.songartworkcount': ['asac', claimsCover],
     'daap.songhasbeenplayed': ['ashp', (track) => track.hasBeenPlayed],
     'daap.songuserplaycount': ['aspc', (track) => track.hasBeenPlayed],
     'com.apple.itunes.mediakind': ['aeMK', (track) => MEDIA_KIND_CODES[track.kind] & 0xff],
