@@ -32,12 +32,8 @@ export function readTexts(bytes, tag) {
   return readPayloads(bytes, tag).map(String);
 }
 
-export function readBigInts(bytes, tag) {
-  return readPayloads(bytes, tag).map((payload) => BigInt(`0x${payload.toString('hex')}`));
-}
-
 export function readNumbers(bytes, tag) {
-  return readBigInts(bytes, tag).map(Number);
+  return readPayloads(bytes, tag).map((payload) => payload.readUIntBE(0, payload.length));
 }
 
 /** The distinct tag paths, sorted, with the width of each one that is not text. */

@@ -9,6 +9,8 @@ import type { Collator } from './sorting';
 import type { Track } from './track';
 
 const MAX_CACHED_SELECTIONS = 64;
+/** From this share of matching tracks on, filtering the sorted list is faster than sorting them. */
+const MIN_PRESORTED_SHARE = 0.25;
 
 export type TrackGroup = [Track, ...Track[]];
 
@@ -56,11 +58,12 @@ export function createTrackList(
 
   function computeSelection(query: QueryNode, order: string | null) {
     const matches = matcher.compileQuery(query);
-    const candidates = findCandidates(query);
-    if (candidates) return collator.sortTracks(candidates.filter(matches), order);
-    return sortedLists
-      .getOrCompute(order ?? '', () => collator.sortTracks(tracks, order))
-      .filter(matches);
+    const selection = (findCandidates(query) ?? tracks).filter(matches);
+    if (selection.length < tracks.length * MIN_PRESORTED_SHARE) {
+      return collator.sortTracks(selection, order);
+    }
+    const sortAll = () => collator.sortTracks(tracks, order);
+    return sortedLists.getOrCompute(order ?? '', sortAll).filter(matches);
   }
 
   return {

@@ -45,7 +45,8 @@ const addEntries: RouteHandler = (state, request) => {
     const hasStarted = replaceQueue(state, entries, mode === 'play' ? firstEntry : undefined);
     return hasStarted ? NO_CONTENT : failure;
   }
-  if (entries.length === 0) return failure;
+  // An empty playlist is no error, unlike a query without a match.
+  if (entries.length === 0 && !request.params.has('query-modifier')) return failure;
   if (mode === 'next' && !acceptsPositions(state)) return failure;
   if (mode === 'next') enqueueNext(state, entries);
   else enqueueLast(state, entries);
