@@ -1,4 +1,5 @@
 import type { Capabilities } from '@/player/capabilities';
+import type { CollectionType } from '@/player/library';
 
 export interface ControlProfile {
   /** Without `play`, only the toggle `playpause` resumes. */
@@ -14,6 +15,8 @@ export interface ControlProfile {
   startsPlaybackOnEdit: boolean;
   /** The status calls podcasts and audiobooks songs too. */
   reportsEveryKindAsSong: boolean;
+  /** A rating goes to the loaded track, whichever track it names. */
+  ratesOnlyLoadedTrack: boolean;
   /** Converts the player's rating to 0 to 100. */
   ratingFactor: number;
   /** The lowest rating that the player stores. It stands for no rating. */
@@ -34,6 +37,10 @@ export interface LibraryProfile {
   unsafeQueryText: RegExp;
   maxIdsPerQuery: number;
   hasExtendedMediaKinds: boolean;
+  /** False where a query for tracks that names only media kinds matches nothing. */
+  canQueryByKindAlone: boolean;
+  /** False where a query applies only to the items of a container. */
+  canQueryDatabase: boolean;
   /** `ids` and `names` list groups and open them by that key. `browse` lists only names. */
   artistListing: 'ids' | 'names' | 'browse';
   /** False where tracks carry no album id, or it changes when the player restarts. */
@@ -64,12 +71,14 @@ export interface QueueProfile {
   playspecScope: 'none' | 'playlists' | 'stations' | 'media';
   /** `playqueue-edit` turns a track without a known filter into its whole album. */
   expandsTrackToAlbum: boolean;
-  /** The collections that `playqueue-edit` can queue around a track. */
-  queueFilters: string[];
+  /** Besides playlists, the collections that `playqueue-edit` can queue around a track. */
+  queueFilters: CollectionType[];
   /** The `ceQI` of the entry after the loaded track. */
   nextEntryNumber: number;
   /** History is numbered from its oldest row, and not back from the loaded track. */
   numbersHistoryFromOldest: boolean;
+  /** "Play next" goes by the loaded track's index in the unshuffled queue. */
+  insertsAtUnshuffledIndex: boolean;
   hidesQueueWhenStopped: boolean;
 }
 

@@ -42,6 +42,7 @@ const ITUNES_10: PlayerProfile = {
     reportsBufferingAsPaused: false,
     startsPlaybackOnEdit: false,
     reportsEveryKindAsSong: false,
+    ratesOnlyLoadedTrack: false,
     ratingFactor: 1,
     minRating: 0,
     roundsVolumeUp: false,
@@ -55,6 +56,8 @@ const ITUNES_10: PlayerProfile = {
     // OwnTone answers a longer query with the whole library.
     maxIdsPerQuery: 50,
     hasExtendedMediaKinds: false,
+    canQueryByKindAlone: true,
+    canQueryDatabase: true,
     artistListing: 'names',
     hasAlbumIds: true,
     hasComposers: true,
@@ -75,6 +78,7 @@ const ITUNES_10: PlayerProfile = {
     queueFilters: [],
     nextEntryNumber: 2,
     numbersHistoryFromOldest: false,
+    insertsAtUnshuffledIndex: false,
     hidesQueueWhenStopped: false,
   },
 };
@@ -99,7 +103,7 @@ const ITUNES_WITH_UP_NEXT = extendProfile(ITUNES_10, {
   queue: {
     startCommand: 'queueEdit',
     addCommand: 'queueEdit',
-    queueFilters: ['album', 'artist', 'genre', 'composer', 'playlist'],
+    queueFilters: ['album', 'artist', 'genre', 'composer'],
   },
 });
 
@@ -123,9 +127,10 @@ const OWNTONE = extendProfile(ITUNES_WITH_UP_NEXT, {
   queue: {
     playspecScope: 'stations',
     expandsTrackToAlbum: true,
-    queueFilters: ['album', 'artist', 'genre', 'playlist'],
+    queueFilters: ['album', 'artist', 'genre'],
     nextEntryNumber: 1,
     numbersHistoryFromOldest: true,
+    insertsAtUnshuffledIndex: true,
     hidesQueueWhenStopped: true,
   },
 });
@@ -137,7 +142,7 @@ const TOUCHREMOTE = extendProfile(ITUNES_10, {
     canSortByDateAdded: false,
   },
   expiredSessionStatuses: [401, 403, 404],
-  control: { hasPlayCommand: false, isPauseToggle: true },
+  control: { hasPlayCommand: false, isPauseToggle: true, ratesOnlyLoadedTrack: true },
   library: { canPage: false },
   queue: { playspecScope: 'playlists' },
 });
@@ -147,9 +152,10 @@ const MONKEYTUNES = extendProfile(TOUCHREMOTE, {
     queue: { ...TOUCHREMOTE.capabilities.queue, listing: 'playQueue', canJump: true },
   },
   expiredSessionStatuses: [401, 403, 503],
-  control: { isPauseToggle: false },
+  control: { isPauseToggle: false, ratesOnlyLoadedTrack: false },
   library: {
     canSearch: false,
+    canQueryByKindAlone: false,
     // It drops a term that holds a colon, and takes any URL with "artwork" for an image request.
     unsafeQueryText: new RegExp(`${UNSAFE_QUERY_TEXT.source}|:|artwork`, 'iu'),
     maxIdsPerQuery: 1,
@@ -165,6 +171,7 @@ const CAUTIOUS = extendProfile(ITUNES_10, {
     canSort: false,
     canSearch: false,
     maxIdsPerQuery: 1,
+    canQueryDatabase: false,
     artistListing: 'browse',
     hasAlbumIds: false,
     hasComposers: false,

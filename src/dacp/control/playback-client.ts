@@ -66,6 +66,10 @@ export function createPlaybackClient(context: ControlContext, cue: CueClient): P
     async setRating({ libraryId, id }, rating) {
       const database = await requester.runWithRelogin(() => store.catalog.getDatabase(libraryId));
       assertSupported(database.kind === 'main', 'rating outside the main library');
+      if (requester.profile.control.ratesOnlyLoadedTrack) {
+        const { nowPlaying } = await status.getStatus();
+        assertSupported(nowPlaying.itemId === id, 'rating a track that is not loaded');
+      }
       await setProperty({
         'dacp.userrating': clamp(Math.round(rating), requester.profile.control.minRating, 100),
         'database-spec': formatSpec(database),

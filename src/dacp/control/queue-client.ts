@@ -1,10 +1,10 @@
-import { assertSupported } from '@/dacp/connection/exchange';
-import { buildMoveCommand } from '@/dacp/play/play-commands';
-import { formatPath, type PathParameters } from '@/dacp/query-language';
+import { assertSupported, ignoreRefusal } from '@/dacp/connection/exchange';
+import type { ItemRef } from '@/player/play-request';
 import type { CueClient, QueueClient } from '@/player/player-client';
 
 import type { ControlContext } from './control-context';
-import { fetchQueue, fetchQueueEntry, fetchQueueHistory } from './queue-listing';
+import { buildMoveCommand, buildRemoveCommand, buildShuffleCommand } from './queue-commands';
+import { fetchQueue, getLoadedIndex, fetchQueueEntry, fetchQueueHistory } from './queue-listing';
 
 /** The section keys `main` and `subm` in ASCII: added tracks, and the source that follows them. */
 const ADDED_SECTION_MODE = '0x6D61696E';
@@ -13,15 +13,36 @@ const SOURCE_SECTION_MODE = '0x7375626D';
 export function createQueueClient(context: ControlContext, cue: CueClient): QueueClient {
   const { requester, status, transport } = context;
   const getCapabilities = () => requester.profile.capabilities.queue;
-  const editQueue = (parameters: PathParameters) =>
-    requester.sendCommand(formatPath('playqueue-edit', parameters));
+  const clearSection = (mode: string) =>
+    requester.sendCommand(`playqueue-edit?command=clear&mode=${mode}`);
   const playEntry = (position: number) =>
-    transport.sendStartCommand(`playqueue-edit?command=playnow&index=${position}`);
+    transport.sendStartCommands(`playqueue-edit?command=playnow&index=${position}`);
 
   async function jumpInPlayQueue(position: number) {
-    const { nowPlaying, containerItemId } = await status.getStatus();
-    const loadedIndex = nowPlaying.playState === 'stopped' ? -1 : containerItemId;
-    await transport.sendStartCommand(`cue?command=play&index=${loadedIndex + position}&sort=album`);
+    const loadedIndex = getLoadedIndex(await status.getStatus());
+    await transport.sendStartCommands(`cue?command=play&index=${loadedIndex + position}&sort=album`);
+  }
+
+  /** History outlives the queue that it was played from, so the track is queued again by id. */
+  async function replayItem(item: ItemRef) {
+    const isStopped = async () => (await status.getPlayState()) === 'stopped';
+    // Only after a loaded track is "next" a known position.
+    if (await isStopped()) await ignoreRefusal(transport.sendPlayCommand());
+    const isQueueEmpty = await isStopped();
+    await cue.playMedia({ target: { type: 'itemList', items: [item] }, mode: 'next' });
+    await (isQueueEmpty ? transport.sendPlayCommand() : playEntry(1));
+  }
+
+  /** These players can only empty the whole list, so the loaded track is started again. */
+  async function clearPlayQueue() {
+    const { itemId, libraryId, elapsedMs, playState, shuffle } = (await status.getStatus())
+      .nowPlaying;
+    if (itemId === null || libraryId === null) return requester.sendCommand('cue?command=clear');
+    const items = [{ libraryId, id: itemId }];
+    await cue.playMedia({ target: { type: 'itemList', items }, mode: 'play' });
+    await transport.seekTo(elapsedMs);
+    if (playState === 'paused') await transport.pausePlayback();
+    if (shuffle) await requester.sendCommand(buildShuffleCommand(true));
   }
 
   return {
@@ -33,18 +54,12 @@ export function createQueueClient(context: ControlContext, cue: CueClient): Queu
       // OwnTone stops when it is sent to an entry that does not exist.
       const { libraryId, itemId } = await fetchQueueEntry(context, position);
       if (getCapabilities().listing === 'playQueue') return jumpInPlayQueue(position);
-      if (position > 0) return playEntry(position);
-
-      // History outlives the queue that it was played from, so the track is queued again by id.
-      const items = [{ libraryId, id: itemId }];
-      const isStopped = (await status.getPlayState()) === 'stopped';
-      await cue.playMedia({ target: { type: 'itemList', items }, mode: 'next' });
-      await (isStopped ? transport.sendPlayCommand() : playEntry(1));
+      return position > 0 ? playEntry(position) : replayItem({ libraryId, id: itemId });
     },
 
     async removeEntry(position) {
       assertSupported(getCapabilities().canRemove, 'removing a queue entry');
-      await editQueue({ command: 'remove', items: position });
+      await requester.sendCommand(buildRemoveCommand(position));
     },
 
     async moveEntry(fromPosition, toPosition) {
@@ -55,10 +70,10 @@ export function createQueueClient(context: ControlContext, cue: CueClient): Queu
 
     async clearQueue() {
       assertSupported(getCapabilities().canClear, 'clearing its queue');
-      if (getCapabilities().listing !== 'upNext') return requester.sendCommand('cue?command=clear');
-      await editQueue({ command: 'clear', mode: ADDED_SECTION_MODE });
+      if (getCapabilities().listing !== 'upNext') return clearPlayQueue();
+      await clearSection(ADDED_SECTION_MODE);
       const { entries } = await fetchQueue(context, 1);
-      if (entries.length > 0) await editQueue({ command: 'clear', mode: SOURCE_SECTION_MODE });
+      if (entries.length > 0) await clearSection(SOURCE_SECTION_MODE);
     },
   };
 }

@@ -6,19 +6,25 @@ import type { QueueEntry, QueueListing } from '@/player/queue';
 
 import type { ControlContext } from './control-context';
 import { type QueueDirection, readPlayQueue, readUpNext } from './read-queue';
+import type { StatusReading } from './read-status';
 
 /** One for the loaded track, which counts toward the span, and one to learn whether more follow. */
 const EXTRA_SPAN = 2;
 
+/** The index of the loaded track in a flat play queue, or -1. */
+export function getLoadedIndex({ nowPlaying, containerItemId }: StatusReading): number {
+  return nowPlaying.playState === 'stopped' ? -1 : containerItemId;
+}
+
 async function fetchPlayQueue(context: ControlContext, direction: QueueDirection) {
   const { requester, status, store } = context;
   const resource = formatPath('items', { meta: SONG_META.join(','), type: 'music' });
-  const [reply, { nowPlaying, containerItemId }, database] = await Promise.all([
+  const [reply, reading, database] = await Promise.all([
     requester.readControl(resource, 'apso'),
     status.getStatus(),
     requester.runWithRelogin(() => store.catalog.getMainDatabase()),
   ]);
-  const loadedIndex = nowPlaying.playState === 'stopped' ? -1 : containerItemId;
+  const loadedIndex = getLoadedIndex(reading);
   const source = { session: requester.session, libraryId: database.id, loadedIndex };
   return { ...(await readPlayQueue(reply, direction, source)), isHidden: false };
 }

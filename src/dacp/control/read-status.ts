@@ -20,7 +20,7 @@ const PLAY_STATES: Record<number, PlayState> = {
 
 export interface StatusReading extends PlayerStatus {
   containerId: number;
-  /** On a player with a flat play queue, the index of the loaded track. */
+  /** Except on Apple's players, the index of the loaded track in the unshuffled queue. */
   containerItemId: number;
 }
 

@@ -20,6 +20,7 @@ export class StatusTracker {
   private readonly invalidations = createEmitter();
   /** The status last passed on is outdated for a reason that wakes no poll. */
   private isInvalidated = false;
+  private readonly pendingStarts = new Set<Promise<void>>();
   private poll: StatusPoll | undefined;
   private loadedItem: { itemId: string; kind: MediaKind } | undefined;
 
@@ -52,7 +53,17 @@ export class StatusTracker {
       this.isInvalidated = false;
       return polledReply ?? fetchStatusReply(this.requester);
     });
-    return this.acceptReply(reply);
+    const reading = this.acceptReply(reply);
+    if (reading.nowPlaying.playState !== 'stopped' || this.pendingStarts.size === 0) return reading;
+    await Promise.allSettled([...this.pendingStarts]);
+    return this.getStatus();
+  }
+
+  /** A player stops before it starts something else. The long-poll does not pass that stop on. */
+  async hideStopDuring(startPlayback: () => Promise<void>): Promise<void> {
+    const start = startPlayback();
+    this.pendingStarts.add(start);
+    await start.finally(() => this.pendingStarts.delete(start));
   }
 
   /** Resolves to undefined on an invalidation. The poll then stays open for the next wait. */

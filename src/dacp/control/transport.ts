@@ -23,30 +23,34 @@ export class Transport {
     private readonly status: StatusTracker,
   ) {}
 
-  /** Sends a command after which the player is meant to be playing. */
-  async sendStartCommand(command: string): Promise<void> {
+  /** Sends commands after which the player is meant to be playing. */
+  async sendStartCommands(...commands: string[]): Promise<void> {
+    const { requester, status } = this;
     const intent = { isPlaying: true };
     this.latestIntent = intent;
-    if (!this.requester.profile.control.reportsBufferingAsPaused) {
-      return this.requester.sendCommand(command);
-    }
-    const { buffering } = this.status;
-    buffering.openWindow();
+    const expectBuffering = () => {
+      const { reportsBufferingAsPaused } = requester.profile.control;
+      if (reportsBufferingAsPaused && this.latestIntent === intent) status.buffering.openWindow();
+    };
+
+    expectBuffering();
     try {
-      await this.requester.sendCommand(command);
+      await status.hideStopDuring(async () => {
+        for (const command of commands) await requester.sendCommand(command);
+      });
     } catch (error) {
-      buffering.closeWindow();
+      status.buffering.closeWindow();
       throw error;
     }
     // The reply can take seconds while speakers wake, and buffering begins only then.
-    if (this.latestIntent === intent) buffering.openWindow();
+    expectBuffering();
   }
 
   /** Resolves to false, having sent nothing, if the player is stopped. */
   async resumePlayback(): Promise<boolean> {
     const { hasPlayCommand } = this.requester.profile.control;
     if (hasPlayCommand && this.status.latest?.nowPlaying.playState === 'paused') {
-      await this.sendStartCommand('play');
+      await this.sendStartCommands('play');
       return true;
     }
     return this.runToggle(async () => {
@@ -59,7 +63,7 @@ export class Transport {
   /** The caller has seen that the player is not playing. */
   sendPlayCommand(): Promise<void> {
     const { hasPlayCommand } = this.requester.profile.control;
-    return this.sendStartCommand(hasPlayCommand ? 'play' : 'playpause');
+    return this.sendStartCommands(hasPlayCommand ? 'play' : 'playpause');
   }
 
   async pausePlayback(): Promise<void> {
@@ -75,7 +79,7 @@ export class Transport {
     const { canControlWhenStopped } = this.requester.profile.control;
     if (!canControlWhenStopped && (await this.status.getPlayState()) === 'stopped') return;
     try {
-      await this.sendStartCommand(command);
+      await this.sendStartCommands(command);
     } catch (error) {
       // Past the last track every player stops, and OwnTone also answers 500.
       if (!hasErrorCode(error, 'requestFailed')) throw error;
@@ -94,7 +98,7 @@ export class Transport {
     assertSupported(canSeek, 'seeking without a loaded track');
     const isPlaying = playState === 'playing';
     const restorePlayState = this.capturePlayState(isPlaying);
-    await (isPlaying ? this.sendStartCommand(command) : this.requester.sendCommand(command));
+    await (isPlaying ? this.sendStartCommands(command) : this.requester.sendCommand(command));
     try {
       await this.waitForPosition(targetMs);
     } finally {

@@ -13,7 +13,15 @@ import { MEDIA_META, RATING_FIELD, readItem, readRating } from './read-rows';
 export const URGENT: ListOptions = { isUrgent: true };
 
 async function fetchItemRow(store: LibraryStore, { libraryId, id }: ItemRef, meta: string[]) {
-  const request = { ...buildItemsRequest(libraryId), meta, clauses: [buildIdClause([id])] };
+  const { catalog, profile } = store;
+  const base = profile.canQueryDatabase
+    ? undefined
+    : await catalog.findContainer(await catalog.getDatabase(libraryId), 'base');
+  const request = {
+    ...buildItemsRequest(libraryId, base?.id),
+    meta,
+    clauses: [buildIdClause([id])],
+  };
   const table = await store.fetchTable(request, URGENT);
   const matches = await table.filterRows((row) => readItemId(row) === Number(id));
   return matches.rowCount > 0 ? matches.getRow(0) : undefined;

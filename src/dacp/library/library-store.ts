@@ -1,6 +1,7 @@
 import type { ListOptions, Requester } from '@/dacp/connection/requester';
 import type { LibraryProfile } from '@/dacp/player-profile';
 import type { RowTable } from '@/dmap/row-table';
+import type { LibraryRow } from '@/player/library';
 
 import { Catalog } from './catalog';
 import type { LetterSample } from './letter-search';
@@ -27,7 +28,12 @@ export interface RowSource {
   refinements: Refinement[];
 }
 
-export interface TablePage {
+export interface CompleteSearch {
+  words: string[];
+  matches: { row: LibraryRow; foldedText: string }[];
+}
+
+interface TablePage {
   table: RowTable;
   totalCount: number;
 }
@@ -41,7 +47,7 @@ export class LibraryStore {
   readonly letterOffsets = new LoadCache<Map<string, number>>(MAX_LETTER_INDEXES);
   readonly totalCounts = new LoadCache<number>(MAX_LETTER_INDEXES);
   /** By library and group, the latest search whose result fitted in one page. */
-  readonly completeSearches = new Map<string, { words: string[]; table: RowTable }>();
+  readonly completeSearches = new Map<string, CompleteSearch>();
 
   private readonly tables = new LoadCache<RowTable>(
     MAX_TABLE_BYTES,
@@ -88,7 +94,10 @@ export class LibraryStore {
 
   async loadPage(source: RowSource, range: RowRange, options: ListOptions): Promise<TablePage> {
     const page = this.isPaged(source) && (await this.fetchPage(source.request, range, options));
-    return page || slicePage(await this.loadTable(source, options), range);
+    if (page) return page;
+    const table = await this.loadTable(source, options);
+    const { offset, limit } = range;
+    return { table: table.sliceRows(offset, offset + limit), totalCount: table.rowCount };
   }
 
   /**
@@ -114,8 +123,4 @@ export class LibraryStore {
     this.refinedTables.set(table, cache);
     return cache.loadValue(refinement.key, options, () => refinement.refineTable(table, options));
   }
-}
-
-export function slicePage(table: RowTable, { offset, limit }: RowRange): TablePage {
-  return { table: table.sliceRows(offset, offset + limit), totalCount: table.rowCount };
 }

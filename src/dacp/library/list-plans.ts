@@ -80,7 +80,8 @@ export async function planItems(
 ): Promise<ListPlan<MediaItem>> {
   const { catalog, profile } = scope.store;
   const plan = planContainerItems(scope, await catalog.findContainer(scope.database, 'base'), kind);
-  const clauses = [buildKindClause(kind, profile)];
+  const isUnfiltered = kind === 'song' && !profile.canQueryByKindAlone;
+  const clauses = isUnfiltered ? [] : [buildKindClause(kind, profile)];
   if (profile.canSort) {
     // An unpaged list is fetched once, so its letter index must come with it.
     const hasSortHeaders = sort === 'name' && !profile.canPage;

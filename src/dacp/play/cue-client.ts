@@ -57,7 +57,7 @@ export function createCueClient(context: ControlContext): CueClient {
         append: queue.canAppend,
       };
       assertSupported(isModeSupported[mode], `the play mode ${mode}`);
-      const createPlan = () => planPlay(store, target, mode);
+      const createPlan = (planMode: PlayMode) => planPlay(store, target, planMode);
       await runner.runJob({ mode, keepsShuffle: target.type === 'item', createPlan });
     },
 

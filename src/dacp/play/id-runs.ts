@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
 import { URGENT } from '@/dacp/library/item-lookup';
@@ -52,21 +51,21 @@ export function splitIntoRuns(itemIds: string[], playerOrder: string[]): string[
  * A query queues its tracks in the player's order, not in that of its terms. So the player is asked
  * how it orders them, and each stretch that already has that order takes one command.
  */
-async function selectRuns({ store, database }: LibraryScope, itemIds: string[]) {
+async function findRuns({ store, database }: LibraryScope, itemIds: string[]) {
   const base = await store.catalog.findContainer(database, 'base');
   const clauses = [buildIdClause(uniq(itemIds))];
 
-  async function selectUnderSort(sort: ServerSort): Promise<Selection[]> {
+  async function findUnderSort(sort: ServerSort) {
     const request = { ...buildItemsRequest(database.id, base?.id), sort, clauses };
     const table = await store.fetchTable(request, URGENT);
     const playerOrder = await table.mapRows((row) => String(readItemId(row)));
-    const runs = splitIntoRuns(itemIds, playerOrder);
-    return runs.map((run) => ({ clauses: [buildIdClause(run)], sort, trackCount: run.length }));
+    return { sort, runs: splitIntoRuns(itemIds, playerOrder) };
   }
 
-  const albumRuns = await selectUnderSort('album');
-  if (albumRuns.length <= MAX_ACCEPTED_RUNS) return albumRuns;
-  return minBy([albumRuns, await selectUnderSort('name')], 'length') ?? albumRuns;
+  const byAlbum = await findUnderSort('album');
+  if (byAlbum.runs.length <= MAX_ACCEPTED_RUNS) return byAlbum;
+  const byName = await findUnderSort('name');
+  return byName.runs.length < byAlbum.runs.length ? byName : byAlbum;
 }
 
 /** Queues exactly `itemIds` in their order. The script is empty if none of them exists. */
@@ -75,21 +74,24 @@ export async function buildIdScript(
   itemIds: string[],
   mode: PlayMode,
 ): Promise<PlayScript> {
-  const runs = await selectRuns(scope, itemIds);
+  const { sort, runs } = await findRuns(scope, itemIds);
+  const select = (ids: string[]): Selection => ({
+    clauses: [buildIdClause(ids)],
+    sort,
+    trackCount: ids.length,
+  });
+  // iTunes puts additions ahead of the rest of what was started, so one track is started alone.
+  const startId = isReplacement(mode) ? runs[0]?.shift() : undefined;
   // Each `next` goes ahead of the one before it.
   if (mode === 'next') runs.reverse();
-  const { expandsTrackToAlbum } = scope.store.requester.profile.queue;
+  const addMode = mode === 'next' ? 'next' : 'append';
+  const addCommands = runs
+    .filter((run) => run.length > 0)
+    .flatMap((run) => buildSelectionScript(scope, select(run), addMode).addCommands);
+  if (startId === undefined) return { startCommands: [], addCommands, needsShuffleOff: false };
 
-  const scripts = runs.map((run, index) => {
-    if (!isReplacement(mode)) return buildSelectionScript(scope, run, mode);
-    if (index > 0) return buildSelectionScript(scope, run, 'append');
-    return expandsTrackToAlbum
-      ? buildCueScript(scope, run, 0)
-      : buildSelectionScript(scope, run, 'play');
-  });
-  return {
-    startCommands: scripts.flatMap(({ startCommands }) => startCommands),
-    addCommands: scripts.flatMap(({ addCommands }) => addCommands),
-    needsShuffleOff: true,
-  };
+  const { startCommands } = scope.store.requester.profile.queue.expandsTrackToAlbum
+    ? buildCueScript(scope, select([startId]), 0)
+    : buildSelectionScript(scope, select([startId]), 'play');
+  return { startCommands, addCommands, needsShuffleOff: true };
 }

@@ -20,6 +20,7 @@ import {
   buildMediaScript,
   CONTAINER_TYPES,
   createNoTracksError,
+  isPlayableByQuery,
   MAX_FOLLOWING_TRACKS,
   type PlayPlan,
 } from './play-plans';
@@ -103,6 +104,7 @@ async function buildListScript(
     const parameters = { query: buildEqualsTerm(FIELDS.id, item.id), queuefilter, sort };
     return buildQueueEditScript(scope.database, parameters, 'play');
   }
+  if (!isPlayableByQuery(plan)) return undefined;
   const { itemIds, trackCount } = await fetchIdsUpToRow(tapped, index);
   if (itemIds[0] !== Number(item.id)) return undefined;
   return buildCueScript(scope, { clauses, sort, trackCount }, index);

@@ -49,13 +49,6 @@ export function buildQueueEditScript(
   return toScript(command, mode);
 }
 
-/** The pair names the entry, and the entry to put it after, by their positions before the move. */
-export function buildMoveCommand(fromPosition: number, toPosition: number): string {
-  const afterPosition = toPosition < fromPosition ? toPosition - 1 : toPosition;
-  const pair = `'edit-param.move-pair:${fromPosition},${afterPosition}'`;
-  return formatPath('playqueue-edit', { command: 'move', 'edit-params': pair });
-}
-
 export function buildPlayspecScript(
   database: Database,
   container: Container,
@@ -126,6 +119,6 @@ function toScript(command: string, mode: PlayMode): PlayScript {
   return { startCommands, addCommands, needsShuffleOff: false };
 }
 
-export function isReplacement(mode: PlayMode): boolean {
+export function isReplacement(mode: PlayMode): mode is 'play' | 'shuffle' {
   return mode === 'play' || mode === 'shuffle';
 }

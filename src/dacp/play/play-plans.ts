@@ -126,7 +126,11 @@ async function planById(
   return { items: ids.map((id) => ({ libraryId: scope.database.id, id: String(id) })) };
 }
 
-/** `plan` must have no refinements, since the player repeats only its query. */
+/** Whether a command with the query and sort of `plan` selects the same rows in the same order. */
+export function isPlayableByQuery({ request: { clauses = [] }, refinements }: ListPlan): boolean {
+  return clauses.length > 0 && refinements.length === 0;
+}
+
 async function planByQuery(scope: LibraryScope, plan: ListPlan<MediaItem>, mode: PlayMode) {
   const idsPlan = { ...plan, request: { ...plan.request, meta: [FIELDS.id] } };
   const table = await fetchCurrentTracks(scope, idsPlan, false);
@@ -172,12 +176,12 @@ export async function planCollectionPlay(
   if (CONTAINER_TYPES.includes(collection.type)) {
     return planContainerPlay(scope, await resolveContainer(scope, collection), plan, mode);
   }
-  return plan.refinements.length > 0 ? planById(scope, plan, mode) : planByQuery(scope, plan, mode);
+  return isPlayableByQuery(plan) ? planByQuery(scope, plan, mode) : planById(scope, plan, mode);
 }
 
 export async function planAllSongsPlay(scope: LibraryScope, mode: PlayMode): Promise<PlayPlan> {
   const plan = await planItems(scope, 'song', 'name');
-  if (plan.refinements.length === 0) return planByQuery(scope, plan, mode);
+  if (isPlayableByQuery(plan)) return planByQuery(scope, plan, mode);
   const namesPlan = { ...plan, request: { ...plan.request, meta: [FIELDS.id, FIELDS.name] } };
   return planById(scope, namesPlan, mode, MAX_FOLLOWING_TRACKS);
 }

@@ -2,23 +2,30 @@ import PQueue from 'p-queue';
 
 import { ignoreRefusal } from '@/dacp/connection/exchange';
 import type { ControlContext } from '@/dacp/control/control-context';
+import { buildShuffleCommand } from '@/dacp/control/queue-commands';
+import type { StatusReading } from '@/dacp/control/read-status';
 import { openLibrary } from '@/dacp/library/list-pages';
-import type { NowPlaying } from '@/player/now-playing';
 import type { PlayMode } from '@/player/play-request';
 
 import { buildIdScript, type IdBatch, splitIntoBatches } from './id-runs';
 import { isReplacement, type PlayScript } from './play-commands';
 import { createNoTracksError, type PlayPlan } from './play-plans';
+import { type AddMode, addToShuffledQueue } from './shuffled-add';
 
 export interface PlayJob {
   mode: PlayMode;
   /** Whether mode `play` leaves shuffle on, as it does for a tapped track. */
   keepsShuffle: boolean;
-  createPlan(): Promise<PlayPlan>;
+  createPlan(mode: PlayMode): Promise<PlayPlan>;
+}
+
+interface ActiveJob extends PlayJob {
+  /** Whether a later job is about to replace the queue. */
+  isSuperseded(): boolean;
 }
 
 /** A job whose first commands are known to match tracks. The batches are resolved as they are sent. */
-interface PreparedJob extends PlayJob {
+interface PreparedJob extends ActiveJob {
   script: PlayScript;
   remainingBatches: IdBatch[];
 }
@@ -27,36 +34,33 @@ interface PreparedJob extends PlayJob {
 export class PlayRunner {
   private readonly jobs = new PQueue({ concurrency: 1 });
   private jobCount = 0;
-  /** The number of the latest job that is ready to replace the queue. */
-  private latestReplacement = 0;
+  private latestReplacementNumber = 0;
 
   constructor(private readonly context: ControlContext) {}
 
   async runJob(job: PlayJob): Promise<void> {
+    const { mode } = job;
     const jobNumber = ++this.jobCount;
-    const isSuperseded = () => this.latestReplacement > jobNumber;
-    const preparation = this.context.requester.runWithRelogin(async () => {
-      const prepared = await this.prepareJob(job);
-      if (isReplacement(job.mode))
-        this.latestReplacement = Math.max(this.latestReplacement, jobNumber);
+    const isSuperseded = () => this.latestReplacementNumber > jobNumber;
+    const preparation = this.prepareJob({ ...job, isSuperseded }).then((prepared) => {
+      if (isReplacement(mode) && !isSuperseded()) this.latestReplacementNumber = jobNumber;
       return prepared;
     });
     const execution = this.jobs.add(async () => {
-      const [prepared, { nowPlaying }] = await Promise.all([
-        preparation,
-        this.context.status.getStatus(),
-      ]);
-      if (isReplacement(job.mode)) await this.replaceQueue(prepared, nowPlaying, isSuperseded);
-      else await this.addToQueue(prepared, nowPlaying.playState === 'playing', isSuperseded);
+      const [prepared, status] = await Promise.all([preparation, this.context.status.getStatus()]);
+      if (isSuperseded()) return;
+      if (isReplacement(mode)) await this.replaceQueue(prepared, status.nowPlaying.shuffle);
+      else await this.addToQueue(prepared, mode, status);
     });
     await Promise.all([preparation, execution]);
   }
 
-  private async prepareJob(job: PlayJob): Promise<PreparedJob> {
-    const plan = await job.createPlan();
+  private async prepareJob(job: ActiveJob): Promise<PreparedJob> {
+    const { requester, store } = this.context;
+    const plan = await requester.runWithRelogin(() => job.createPlan(job.mode));
     if ('script' in plan) return { ...job, script: plan.script, remainingBatches: [] };
 
-    const batches = splitIntoBatches(plan.items, this.context.store.profile.maxIdsPerQuery);
+    const batches = splitIntoBatches(plan.items, store.profile.maxIdsPerQuery);
     if (job.mode === 'next') batches.reverse();
     for (const [index, batch] of batches.entries()) {
       const script = await this.buildBatchScript(batch, job.mode);
@@ -67,46 +71,62 @@ export class PlayRunner {
     throw createNoTracksError();
   }
 
-  private async buildBatchScript({ libraryId, itemIds }: IdBatch, mode: PlayMode) {
-    return buildIdScript(await openLibrary(this.context.store, libraryId), itemIds, mode);
+  private buildBatchScript({ libraryId, itemIds }: IdBatch, mode: PlayMode) {
+    const { requester, store } = this.context;
+    return requester.runWithRelogin(async () =>
+      buildIdScript(await openLibrary(store, libraryId), itemIds, mode),
+    );
   }
 
-  private async replaceQueue(job: PreparedJob, before: NowPlaying, isSuperseded: () => boolean) {
+  private async replaceQueue(job: PreparedJob, wasShuffled: boolean) {
+    const { requester, transport } = this.context;
     const { startCommands, needsShuffleOff } = job.script;
-    const endsShuffled = job.mode === 'shuffle' || (job.keepsShuffle && before.shuffle);
-    if (before.shuffle && (needsShuffleOff || !endsShuffled)) await this.setShuffle(false);
-    for (const command of startCommands) await this.context.transport.sendStartCommand(command);
+    const endsShuffled = job.mode === 'shuffle' || (job.keepsShuffle && wasShuffled);
+    if (wasShuffled && (needsShuffleOff || !endsShuffled)) await this.setShuffle(false);
+    await transport.sendStartCommands(...startCommands);
 
-    const additions = this.addToQueue({ ...job, mode: 'append' }, true, isSuperseded);
+    const additions = this.sendAdditions(
+      { ...job, mode: 'append' },
+      transport.capturePlayState(true),
+    );
     // On a player that may be unable to append, the started track is all that can be promised.
-    const { canAppend } = this.context.requester.profile.capabilities.queue;
-    await (canAppend ? additions : ignoreRefusal(additions));
+    await (requester.profile.capabilities.queue.canAppend ? additions : ignoreRefusal(additions));
     if (endsShuffled && needsShuffleOff) await this.setShuffle(true);
   }
 
-  private async addToQueue(job: PreparedJob, isPlaying: boolean, isSuperseded: () => boolean) {
+  private async addToQueue(job: PreparedJob, mode: AddMode, status: StatusReading) {
     const { requester, transport } = this.context;
-    const restorePlayState = transport.capturePlayState(isPlaying);
-    const sendCommands = async ({ addCommands }: PlayScript) => {
+    const { playState, shuffle } = status.nowPlaying;
+    const restorePlayState = transport.capturePlayState(playState === 'playing');
+    const addTracks = async (addMode: AddMode) => {
+      const prepared = addMode === mode ? job : await this.prepareJob({ ...job, mode: addMode });
+      await this.sendAdditions(prepared, restorePlayState);
+    };
+
+    if (!requester.profile.queue.insertsAtUnshuffledIndex) return addTracks(mode);
+    // Without a loaded track there is no index to insert at.
+    if (playState === 'stopped') return addTracks('append');
+    return shuffle ? addToShuffledQueue(this.context, status, mode, addTracks) : addTracks(mode);
+  }
+
+  private async sendAdditions(job: PreparedJob, restorePlayState: () => Promise<void>) {
+    const sendScript = async ({ addCommands }: PlayScript) => {
       for (const command of addCommands) {
-        if (isSuperseded()) return;
-        await requester.sendCommand(command);
+        if (job.isSuperseded()) return;
+        await this.context.requester.sendCommand(command);
         await restorePlayState();
       }
     };
-
-    await sendCommands(job.script);
+    await sendScript(job.script);
     for (const batch of job.remainingBatches) {
-      if (isSuperseded()) return;
-      await sendCommands(
-        await requester.runWithRelogin(() => this.buildBatchScript(batch, job.mode)),
-      );
+      if (!job.isSuperseded()) await sendScript(await this.buildBatchScript(batch, job.mode));
     }
   }
 
   private async setShuffle(isEnabled: boolean) {
     const { requester } = this.context;
-    if (!requester.profile.control.canSetProperties) return;
-    await requester.sendCommand(`setproperty?dacp.shufflestate=${Number(isEnabled)}`);
+    if (requester.profile.control.canSetProperties) {
+      await requester.sendCommand(buildShuffleCommand(isEnabled));
+    }
   }
 }

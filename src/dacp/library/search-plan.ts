@@ -1,4 +1,3 @@
-import type { ListOptions } from '@/dacp/connection/requester';
 import { FIELDS } from '@/dacp/query-language';
 import type { DmapNode } from '@/dmap/dmap-node';
 import type { RowTable } from '@/dmap/row-table';
@@ -6,7 +5,6 @@ import type { SearchGroup } from '@/player/library';
 import { createWordMatcher, foldText } from '@/text/fold-text';
 
 import { ITEM_TAGS, readSeriesName, type TextField } from './collection-plans';
-import { slicePage, type TablePage } from './library-store';
 import {
   type LibraryScope,
   type ListPlan,
@@ -15,19 +13,14 @@ import {
   planGroups,
   planItems,
 } from './list-plans';
-import { getTotalCount, type RowRange } from './list-request';
 import type { Refinement } from './refinements';
 import { ALBUM_TYPE_BY_SECTION } from './resolve-list';
 import { buildSearchClauses, getSearchWords } from './search-clauses';
 
-/** A result of up to this many rows is fetched whole, so that further typing needs no request. */
-const MIN_FIRST_PAGE_ROWS = 50;
-const MAX_SOURCE_ROWS = 1000;
-
 /** Folding is the cost of a search on the phone, so each table is folded once. */
 const foldedTextsByTable = new WeakMap<RowTable, Promise<string[]>>();
 
-type PlannedGroup = Exclude<SearchGroup, 'playlists'>;
+export type PlannedGroup = Exclude<SearchGroup, 'playlists'>;
 
 interface SearchTarget {
   plan: ListPlan;
@@ -37,8 +30,7 @@ interface SearchTarget {
 }
 
 export interface SearchPlan extends ListPlan {
-  resultKey: string;
-  words: string[];
+  readText(row: DmapNode): string;
   wordFilter: Refinement;
 }
 
@@ -113,31 +105,7 @@ export async function planSearch(
   const wordFilter = createWordFilter(text, target);
   return {
     ...narrowPlan(target.plan, { clauses, filters: isExact && !matchesGuests ? [] : [wordFilter] }),
-    resultKey: `${scope.database.id}:${group}`,
-    words: words.map((word) => word.toLowerCase()),
+    readText: target.readText,
     wordFilter,
   };
-}
-
-/** Filters an earlier, complete result on the phone if `plan` can only narrow it. */
-export async function loadSearchPage(
-  { store }: LibraryScope,
-  plan: SearchPlan,
-  range: RowRange,
-  options: ListOptions,
-): Promise<TablePage> {
-  const { resultKey, words } = plan;
-  const earlier = store.completeSearches.get(resultKey);
-  if (earlier?.words.every((part) => words.some((word) => word.includes(part)))) {
-    return slicePage(await plan.wordFilter.refineTable(earlier.table, options), range);
-  }
-  if (range.offset > 0) return store.loadPage(plan, range, options);
-
-  const limit = Math.max(range.limit, MIN_FIRST_PAGE_ROWS);
-  const { table, totalCount } = await store.loadPage(plan, { offset: 0, limit }, options);
-  // A result that was filtered on the phone would keep its whole source in memory.
-  if (table.rowCount === totalCount && getTotalCount(table) <= MAX_SOURCE_ROWS) {
-    store.completeSearches.set(resultKey, { words, table });
-  }
-  return { table: table.sliceRows(0, range.limit), totalCount };
 }
