@@ -20,7 +20,9 @@ export function createQueueClient(context: ControlContext, cue: CueClient): Queu
 
   async function jumpInPlayQueue(position: number) {
     const loadedIndex = getLoadedIndex(await status.getStatus());
-    await transport.sendStartCommands(`cue?command=play&index=${loadedIndex + position}&sort=album`);
+    await transport.sendStartCommands(
+      `cue?command=play&index=${loadedIndex + position}&sort=album`,
+    );
   }
 
   /** History outlives the queue that it was played from, so the track is queued again by id. */

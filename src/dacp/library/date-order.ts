@@ -1,11 +1,12 @@
 import chunk from 'lodash/chunk';
 
 import type { ListOptions } from '@/dacp/connection/requester';
-import { buildIdClause, FIELDS } from '@/dacp/query-language';
+import { FIELDS } from '@/dacp/query-language';
 import type { Collection, LibraryRow, Page } from '@/player/library';
 import { PlayerError } from '@/player/player-error';
 
 import { readAlbumId } from './derived-lists';
+import { buildIdsRequest } from './item-lookup';
 import type { LibraryStore } from './library-store';
 import {
   ALBUM_ITEM_KINDS,
@@ -27,7 +28,12 @@ export function planAlbumsByDate(scope: LibraryScope, type: AlbumType): ListPlan
     async refineTable(albums, options) {
       const { request } = await planItems(scope, ALBUM_ITEM_KINDS[type], 'album');
       const meta = [store.profile.hasAlbumIds ? FIELDS.albumId : FIELDS.album, FIELDS.dateAdded];
-      const tracks = await store.fetchTable({ ...request, meta }, options);
+      // Albums hold nearly every track, and listing all is faster than selecting and sorting them.
+      const clauses = type === 'album' ? [] : request.clauses;
+      const tracks = await store.fetchTable(
+        { ...request, meta, clauses, sort: undefined },
+        options,
+      );
       const newestDates = new Map<string, number>();
       await tracks.forEachRow((row) => {
         const albumId = readAlbumId(scope, row);
@@ -40,15 +46,21 @@ export function planAlbumsByDate(scope: LibraryScope, type: AlbumType): ListPlan
 }
 
 async function fetchIdsByDate(store: LibraryStore, plan: ListPlan, options: ListOptions) {
-  // Tracks that were added together stay in album order.
-  const request = { ...plan.request, meta: [FIELDS.id, FIELDS.dateAdded], sort: 'album' as const };
-  const table = await store.fetchTable(request, options);
-  return (await SORT_BY_NEWEST_ADDED.refineTable(table, options)).mapRows(readItemId);
+  const { excludedIds } = plan;
+  // OwnTone sorts every list that has a query, which takes several times as long as sending it.
+  const clauses = excludedIds ? [] : plan.request.clauses;
+  const meta = [FIELDS.id, FIELDS.dateAdded];
+  const table = await store.fetchTable(
+    { ...plan.request, meta, clauses, sort: undefined },
+    options,
+  );
+  const listed = await table.filterRows((row) => !excludedIds?.includes(readItemId(row)));
+  return (await SORT_BY_NEWEST_ADDED.refineTable(listed, options)).mapRows(readItemId);
 }
 
 /** Resolves to undefined if an item of the range has been deleted. */
 async function fetchPageOfIds(
-  store: LibraryStore,
+  { store, database }: LibraryScope,
   plan: ListPlan,
   { itemIds, offset, limit }: RowRange & { itemIds: number[] },
   options: ListOptions,
@@ -57,8 +69,8 @@ async function fetchPageOfIds(
   const rowsById = new Map<number, LibraryRow>();
   await Promise.all(
     chunk(pageIds, store.profile.maxIdsPerQuery).map(async (ids) => {
-      const request = { ...plan.request, clauses: [buildIdClause(ids)] };
-      const table = await store.fetchTable(request, options);
+      const request = await buildIdsRequest(store, database.id, ids);
+      const table = await store.fetchTable({ ...request, meta: plan.request.meta }, options);
       await table.forEachRow((row) => rowsById.set(readItemId(row), plan.readRow(row)));
     }),
   );
@@ -68,16 +80,17 @@ async function fetchPageOfIds(
 
 /** No player sorts by date added. The phone orders the ids once, and fetches each page by id. */
 export async function fetchPageByDate(
-  store: LibraryStore,
+  scope: LibraryScope,
   plan: ListPlan,
   range: RowRange,
   options: ListOptions,
 ): Promise<Page> {
+  const { store } = scope;
   const key = formatListPath(plan.request);
   const loadIds = () => fetchIdsByDate(store, plan, options);
   const fetchPage = async () => {
     const itemIds = await store.dateOrders.loadValue(key, options, loadIds);
-    const page = await fetchPageOfIds(store, plan, { ...range, itemIds }, options);
+    const page = await fetchPageOfIds(scope, plan, { ...range, itemIds }, options);
     if (!page) store.dateOrders.clearEntries();
     return page;
   };

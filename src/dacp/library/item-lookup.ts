@@ -7,21 +7,25 @@ import { PlayerError } from '@/player/player-error';
 
 import { formatNameId } from './collection-ids';
 import type { LibraryStore } from './library-store';
-import { buildItemsRequest, readItemId } from './list-request';
+import { buildItemsRequest, type ListRequest, readItemId } from './list-request';
 import { MEDIA_META, RATING_FIELD, readItem, readRating } from './read-rows';
 
 export const URGENT: ListOptions = { isUrgent: true };
 
-async function fetchItemRow(store: LibraryStore, { libraryId, id }: ItemRef, meta: string[]) {
-  const { catalog, profile } = store;
-  const base = profile.canQueryDatabase
+/** Asks the database where it can, which needs no containers and is ten times faster on OwnTone. */
+export async function buildIdsRequest(
+  { catalog, profile }: LibraryStore,
+  libraryId: number,
+  itemIds: (string | number)[],
+): Promise<ListRequest> {
+  const container = profile.canQueryDatabase
     ? undefined
     : await catalog.findContainer(await catalog.getDatabase(libraryId), 'base');
-  const request = {
-    ...buildItemsRequest(libraryId, base?.id),
-    meta,
-    clauses: [buildIdClause([id])],
-  };
+  return { ...buildItemsRequest(libraryId, container?.id), clauses: [buildIdClause(itemIds)] };
+}
+
+async function fetchItemRow(store: LibraryStore, { libraryId, id }: ItemRef, meta: string[]) {
+  const request = { ...(await buildIdsRequest(store, libraryId, [id])), meta };
   const table = await store.fetchTable(request, URGENT);
   const matches = await table.filterRows((row) => readItemId(row) === Number(id));
   return matches.rowCount > 0 ? matches.getRow(0) : undefined;

@@ -109,7 +109,7 @@ export async function findLetterIndex(
     const getName = (index: number) => getRowName(plan.readRow(table.getRow(index)));
     return offset ?? findInRows(letter, table.rowCount, getName);
   }
-  // Listing every group costs OwnTone little more than one page of them. Tracks are far dearer.
+  // Listing every group costs OwnTone little more than one page of them. Tracks cost far more.
   const areHeadersCostly = store.profile.hasPerPageSortHeaders && !plan.request.hasSortHeaders;
   const offsets = areHeadersCostly ? undefined : await loadLetterOffsets(store, plan, options);
   return offsets?.get(letter) ?? probeForLetter(store, plan, letter, options);

@@ -3,10 +3,10 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sum from 'lodash/sum';
 
-import type { RowRange } from './list-request';
+import { MIN_DEEP_PAGE_ROWS, type RowRange } from './list-request';
 
-/** A request for this many names costs the player about as much as a second request for one. */
-const WINDOW_ROWS = 2500;
+/** A request for this many names costs the player about as much as one more round of probes. */
+const WINDOW_ROWS = 4000;
 /** The first probes stand this share of the remaining rows to either side of the estimate. */
 const PROBE_SPREAD = 1 / 12;
 
@@ -53,7 +53,7 @@ export function findFirstIndex(count: number, isReached: (index: number) => bool
 
 /**
  * Finds the first row at or after `letter` in a list that offers no index. Each round reads two
- * single names around an interpolated estimate, until the remaining names fit in two requests.
+ * short ranges of names around an interpolated estimate, until the remaining names fit in two requests.
  * `samples` keeps what was read for later searches of the same list.
  */
 export async function searchLetterIndex(
@@ -115,6 +115,6 @@ function planProbes(
   const center = clamp(Math.round(rowCount * estimate), 2 * distance, rowCount - 2 * distance);
   return [center - distance, center + distance].map((index) => ({
     offset: offset + index,
-    limit: 1,
+    limit: MIN_DEEP_PAGE_ROWS,
   }));
 }

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import type { ListOptions, Requester } from '@/dacp/connection/requester';
 import type { LibraryProfile } from '@/dacp/player-profile';
 import type { RowTable } from '@/dmap/row-table';
@@ -10,6 +12,7 @@ import {
   formatListPath,
   getTotalCount,
   type ListRequest,
+  MIN_DEEP_PAGE_ROWS,
   type RowRange,
 } from './list-request';
 import { LoadCache } from './load-cache';
@@ -106,15 +109,16 @@ export class LibraryStore {
    */
   private async fetchPage(request: ListRequest, range: RowRange, options: ListOptions) {
     const path = formatListPath(request);
-    const table = await this.fetchTable({ ...request, range }, options);
+    const { offset } = range;
+    const limit = offset > 0 ? Math.max(range.limit, MIN_DEEP_PAGE_ROWS) : range.limit;
+    const table = await this.fetchTable({ ...request, range: { offset, limit } }, options);
     const totalCount = getTotalCount(table);
-    if (table.rowCount === Math.max(0, Math.min(range.limit, totalCount - range.offset))) {
+    if (table.rowCount === clamp(totalCount - offset, 0, limit)) {
       this.totalCounts.setValue(path, totalCount);
-      return { table, totalCount };
+      return { table: table.sliceRows(0, range.limit), totalCount };
     }
     this.unpageablePaths.add(path);
-    if (table.rowCount === totalCount && totalCount > range.limit)
-      this.tables.setValue(path, table);
+    if (table.rowCount === totalCount && totalCount > limit) this.tables.setValue(path, table);
     return undefined;
   }
 

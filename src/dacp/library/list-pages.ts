@@ -29,7 +29,7 @@ export async function fetchListPage(
     case 'assembled':
       return sliceRows(list.rows, range);
     case 'byDate':
-      return fetchPageByDate(scope.store, list.plan, range, options);
+      return fetchPageByDate(scope, list.plan, range, options);
     case 'planned':
       return readPage(scope.store, list.plan, range, options);
   }

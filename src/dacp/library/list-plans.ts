@@ -40,6 +40,8 @@ export interface LibraryScope {
 /** How to fetch a list and read its rows. */
 export interface ListPlan<Row extends LibraryRow = LibraryRow> extends RowSource {
   readRow(row: DmapNode): Row;
+  /** Set where the query does nothing but exclude these items. */
+  excludedIds?: number[];
 }
 
 export function getRowOrigin({ store, database }: LibraryScope): RowOrigin {
@@ -104,7 +106,11 @@ export async function planSongs(scope: LibraryScope): Promise<ListPlan<MediaItem
     'song',
   );
   const clauses = streams.itemIds.map((id) => [buildNotEqualsTerm(FIELDS.id, id)]);
-  return { ...plan, request: { ...plan.request, sort: 'name', clauses } };
+  return {
+    ...plan,
+    request: { ...plan.request, sort: 'name', clauses },
+    excludedIds: streams.itemIds,
+  };
 }
 
 /** Rhythmbox misparses an empty value, so the phone drops unnamed rows wherever it sorts. */

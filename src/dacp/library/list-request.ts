@@ -3,6 +3,9 @@ import { type Clause, FIELDS, formatPath, formatQuery } from '@/dacp/query-langu
 import type { DmapNode } from '@/dmap/dmap-node';
 import { RowTable } from '@/dmap/row-table';
 
+/** Deep in a list, OwnTone takes seconds over a few rows and milliseconds over this many. */
+export const MIN_DEEP_PAGE_ROWS = 100;
+
 export interface RowRange {
   offset: number;
   limit: number;

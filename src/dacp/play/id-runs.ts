@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 
-import { URGENT } from '@/dacp/library/item-lookup';
+import { buildIdsRequest, URGENT } from '@/dacp/library/item-lookup';
 import type { LibraryScope } from '@/dacp/library/list-plans';
-import { buildItemsRequest, readItemId, type ServerSort } from '@/dacp/library/list-request';
+import { readItemId, type ServerSort } from '@/dacp/library/list-request';
 import { buildIdClause } from '@/dacp/query-language';
 import type { ItemRef, PlayMode } from '@/player/play-request';
 
@@ -52,12 +52,10 @@ export function splitIntoRuns(itemIds: string[], playerOrder: string[]): string[
  * how it orders them, and each stretch that already has that order takes one command.
  */
 async function findRuns({ store, database }: LibraryScope, itemIds: string[]) {
-  const base = await store.catalog.findContainer(database, 'base');
-  const clauses = [buildIdClause(uniq(itemIds))];
+  const request = await buildIdsRequest(store, database.id, uniq(itemIds));
 
   async function findUnderSort(sort: ServerSort) {
-    const request = { ...buildItemsRequest(database.id, base?.id), sort, clauses };
-    const table = await store.fetchTable(request, URGENT);
+    const table = await store.fetchTable({ ...request, sort }, URGENT);
     const playerOrder = await table.mapRows((row) => String(readItemId(row)));
     return { sort, runs: splitIntoRuns(itemIds, playerOrder) };
   }
