@@ -1,0 +1,130 @@
+import { QueryClient, queryOptions, skipToken } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+
+import { i18n } from '@/i18n/i18n';
+import type { Notices } from '@/notices/notices';
+import type { Library, MediaItem, RelatedCollections } from '@/player/library';
+import type { NowPlaying } from '@/player/now-playing';
+import { hasErrorCode } from '@/player/player-error';
+import type { Servers } from '@/servers/servers';
+import type { Session } from '@/session/session';
+import type { SessionState } from '@/session/session-state';
+import type { RecordStorage } from '@/storage/record-storage';
+
+import { catalogSchema, fetchCatalog, type LibraryCatalog } from './library-catalog';
+
+/** Some players announce no library change, so older data is read again when it is next shown. */
+const STALE_TIME_MS = 5 * 60_000;
+const CATALOG_TABLE = { name: 'catalogs', version: 1, schema: catalogSchema, isCache: true };
+
+interface LibraryBrowserDependencies {
+  session: Session;
+  servers: Servers;
+  records: RecordStorage;
+  notices: Notices;
+}
+
+export type LibraryBrowser = ReturnType<typeof createLibraryBrowser>;
+
+/** Caches the selected server's catalog and lists. It fetches only what a screen observes. */
+export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
+  const { session, servers, records, notices } = dependencies;
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The session decides whether the player is reachable, and does the retrying.
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
+    },
+  });
+  const catalogTable = records.openTable(CATALOG_TABLE);
+  let savedCatalogs = new Map<string, LibraryCatalog>();
+
+  function saveCatalog(catalog: LibraryCatalog) {
+    if (isEqual(savedCatalogs.get(catalog.serverId), catalog)) return;
+    savedCatalogs.set(catalog.serverId, catalog);
+    void catalogTable.writeRecord(catalog.serverId, catalog);
+  }
+
+  async function updateCatalog(serverId: string, signal: AbortSignal) {
+    const selectedId = savedCatalogs.get(serverId)?.selectedLibrary.persistentId;
+    const catalog = await session.runOperation((client) =>
+      fetchCatalog(client, serverId, selectedId),
+    );
+    if (!signal.aborted) saveCatalog(catalog);
+    return catalog;
+  }
+
+  function getCatalogOptions(serverId: string | null) {
+    return queryOptions({
+      queryKey: ['catalog', serverId],
+      queryFn: serverId === null ? skipToken : ({ signal }) => updateCatalog(serverId, signal),
+      initialData: () => (serverId === null ? undefined : savedCatalogs.get(serverId)),
+      initialDataUpdatedAt: 0,
+    });
+  }
+
+  function handleSessionChange(current: SessionState, previous: SessionState) {
+    if (current.serverId !== previous.serverId) {
+      queryClient.clear();
+    } else if (current.libraryRevision !== previous.libraryRevision) {
+      // A refused request causes a login, which raises the revision: repeating it would loop.
+      void queryClient.invalidateQueries({
+        predicate: ({ state }) => !hasErrorCode(state.error, 'sessionRefused'),
+      });
+    } else if (current.state === 'connected' && previous.state !== 'connected') {
+      void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+    }
+  }
+
+  const subscriptions = [
+    session.store.subscribe(handleSessionChange),
+    servers.subscribeToForget((serverId) => {
+      savedCatalogs.delete(serverId);
+      void catalogTable.removeRecord(serverId);
+    }),
+  ];
+
+  return {
+    queryClient,
+    getCatalogOptions,
+
+    async loadCatalogs() {
+      savedCatalogs = await catalogTable.readAllRecords();
+    },
+
+    selectLibrary(catalog: LibraryCatalog, selectedLibrary: Library) {
+      const { queryKey } = getCatalogOptions(catalog.serverId);
+      saveCatalog({ ...catalog, selectedLibrary });
+      queryClient.setQueryData(queryKey, { ...catalog, selectedLibrary });
+      void queryClient.invalidateQueries({ queryKey });
+    },
+
+    /** Reads every list on screen again. The old rows stay meanwhile, and after a failure. */
+    async refreshLibrary() {
+      try {
+        await session.runOperation(async (client) => client.clearLibraryCache());
+        await queryClient.invalidateQueries(undefined, { throwOnError: true });
+      } catch (error) {
+        notices.showError(error);
+      }
+    },
+
+    /** Resolves to null, after a notice, when the track has no such collection. */
+    async findRelatedCollection(track: MediaItem | NowPlaying, relation: keyof RelatedCollections) {
+      try {
+        const related = await session.runOperation((client) => client.getRelatedCollections(track));
+        if (!related[relation]) {
+          notices.showNotice({ message: i18n.t(`library.relatedNotFound.${relation}`) });
+        }
+        return related[relation];
+      } catch (error) {
+        notices.showError(error);
+        return null;
+      }
+    },
+
+    dispose() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      queryClient.clear();
+    },
+  };
+}
