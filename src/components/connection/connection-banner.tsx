@@ -25,16 +25,16 @@ export function ConnectionBanner() {
       <Touchable
         label={`${message}, ${t('connection.help.title')}`}
         onPress={() => router.navigate('/connection-help')}
-        style={[styles.banner, { backgroundColor: colors.errorContainer }]}
+        style={[styles.banner, { backgroundColor: colors.tertiaryContainer }]}
       >
-        <Icon name="cloud-offline-outline" color="onErrorContainer" />
-        <ThemedText variant="denseTitle" color="onErrorContainer" style={styles.message}>
+        <Icon name="cloud-offline-outline" color="onTertiaryContainer" />
+        <ThemedText variant="denseTitle" color="onTertiaryContainer" style={styles.message}>
           {message}
         </ThemedText>
-        <ThemedText variant="label" color="onErrorContainer">
+        <ThemedText variant="label" color="onTertiaryContainer">
           {t('connection.helpLink')}
         </ThemedText>
-        <Icon name="chevron-forward" size={ICON_SIZES.small} color="onErrorContainer" />
+        <Icon name="chevron-forward" size={ICON_SIZES.small} color="onTertiaryContainer" />
       </Touchable>
     </View>
   );
