@@ -1,3 +1,4 @@
+import { createArtwork, type ArtworkService } from '@/artwork/artwork';
 import { createDacpClient } from '@/dacp/dacp-client';
 import type { Device } from '@/device/device';
 import { createDiagnostics, type Diagnostics } from '@/diagnostics/diagnostics';
@@ -20,6 +21,7 @@ export interface Services {
   pairing: Pairing;
   session: Session;
   diagnostics: Diagnostics;
+  artwork: ArtworkService;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -44,6 +46,7 @@ export function createServices(device: Device): Services {
   });
   const pairing = createPairing({ device, records, servers, onPaired: session.connect });
   const diagnostics = createDiagnostics({ device, servers, session });
+  const artwork = createArtwork({ device, session });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -64,10 +67,12 @@ export function createServices(device: Device): Services {
     pairing,
     session,
     diagnostics,
+    artwork,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      artwork.dispose();
       diagnostics.cancelChecks();
       pairing.cancelPairing();
       session.dispose();

@@ -1,6 +1,7 @@
 import type { Provider, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { ArtworkProvider } from '@/artwork/artwork-provider';
 import { DeviceProvider } from '@/device/device-provider';
 import { DiagnosticsProvider } from '@/diagnostics/diagnostics-provider';
 import { i18n } from '@/i18n/i18n';
@@ -27,6 +28,7 @@ export function ServicesProvider({
     bindProvider(PairingProvider, services.pairing),
     bindProvider(SessionProvider, services.session),
     bindProvider(DiagnosticsProvider, services.diagnostics),
+    bindProvider(ArtworkProvider, services.artwork),
   ];
   return (
     <I18nextProvider i18n={i18n}>
