@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createRequiredContext } from '@/context/create-required-context';
+import type { NowPlaying } from '@/player/now-playing';
+
+import type { Playback, PlaybackState } from './playback';
+import { hasLoadedTrack } from './playback-rules';
+
+/** The status without the position, which some players report every second. */
+export type LoadedTrack = Omit<NowPlaying, 'elapsedMs'>;
+
+export const [PlaybackProvider, usePlayback] = createRequiredContext<Playback>('Playback');
+
+/** Re-renders only when the selected value changes. `selector` must not build a new object. */
+export function usePlaybackState<Value>(selector: (state: PlaybackState) => Value): Value {
+  return useStore(usePlayback().store, selector);
+}
+
+function selectLoadedTrack({ nowPlaying }: PlaybackState): LoadedTrack | null {
+  if (!hasLoadedTrack(nowPlaying)) return null;
+  const { elapsedMs, ...track } = nowPlaying;
+  return track;
+}
+
+/** Null while the player is stopped or has not answered. */
+export function useLoadedTrack(): LoadedTrack | null {
+  return usePlaybackState(useShallow(selectLoadedTrack));
+}
