@@ -160,6 +160,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     close() {
       lifetime.abort();
       loop.getMonitor()?.failLink(createLeftError());
+      connector.close();
       gate.rejectWaiters(createLeftError());
       for (const unsubscribe of subscriptions) unsubscribe();
     },

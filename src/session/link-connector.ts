@@ -33,6 +33,8 @@ export interface LinkConnector {
   openLink(signal: AbortSignal): Promise<OpenedLink>;
   /** Closes the sockets. The next attempt resumes the session unless `error` casts doubt on it. */
   releaseLink(link: Link, error: unknown): void;
+  /** Closes the client that was kept for resuming. */
+  close(): void;
 }
 
 export interface LinkConnectorOptions {
@@ -63,7 +65,7 @@ export function createLinkConnector(options: LinkConnectorOptions): LinkConnecto
     return createLink({ ...options, address, advertisedType });
   }
 
-  function recordLogin(responder: Responder) {
+  function saveResponder(responder: Responder) {
     const isFirstLogin = servers.getServer(serverId)?.lastConnectedAtMs === null;
     const discovered = discovery.findServer(serverId);
     servers.updateServer(serverId, (server) => ({
@@ -90,7 +92,7 @@ export function createLinkConnector(options: LinkConnectorOptions): LinkConnecto
       try {
         const status = await link.client.getStatus();
         // Only the status proves a resumed session, so nothing about the player is saved before it.
-        recordLogin({ address: link.address, serverInfo: login.serverInfo });
+        saveResponder({ address: link.address, serverInfo: login.serverInfo });
         return { link, capabilities: login.capabilities, status };
       } catch (error) {
         link.suspend();
@@ -101,6 +103,7 @@ export function createLinkConnector(options: LinkConnectorOptions): LinkConnecto
       }
     },
 
+    close: () => resumable?.link.client.close(),
     releaseLink(link, error) {
       link.suspend();
       resumable = isTransportError(error) ? { link, releasedAtMs: Date.now() } : undefined;

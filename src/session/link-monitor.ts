@@ -4,7 +4,6 @@ import type { PlayerClient } from '@/player/player-client';
 import { hasErrorCode, PlayerError } from '@/player/player-error';
 
 import { createTokenBucket } from './rate-limits';
-import { isTransportError } from './session-problem';
 
 /** A slow player fails this test too. It only costs a reconnect, which has the full timeout. */
 const LINK_TEST_TIMEOUT_MS = 2000;
@@ -29,7 +28,7 @@ export interface LinkMonitor {
   signal: AbortSignal;
   getFailure(): unknown;
   failLink(error: unknown): void;
-  /** Resolves once the link has failed and both long-polls have ended. */
+  /** Resolves once the link has failed and the status poll has ended. */
   runPolls(): Promise<void>;
   refreshStatus(): Promise<void>;
   /** Fails the link unless the player answers promptly. Concurrent calls share one request. */
@@ -80,9 +79,9 @@ export function createLinkMonitor(options: LinkMonitorOptions): LinkMonitor {
       try {
         await client.waitForLibraryChange();
         if (!signal.aborted) onLibraryChange();
-      } catch (error) {
-        // The status poll judges the link. A player that refuses only this poll is still usable.
-        if (!isTransportError(error)) return;
+      } catch {
+        // The status poll judges the link. A player that fails only this poll is still usable.
+        await sleep(LIBRARY_POLL_INTERVAL_MS, signal);
       }
       await sleep(bucket.reserveToken(), signal);
     }
@@ -109,8 +108,10 @@ export function createLinkMonitor(options: LinkMonitorOptions): LinkMonitor {
     testLink,
     getFailure: () => failure,
     refreshStatus: () => fetchStatus(),
-    async runPolls() {
-      await Promise.all([pollStatus(), pollLibrary()]);
+    runPolls() {
+      // This wait never ends on a player that announces no changes.
+      void pollLibrary();
+      return pollStatus();
     },
     reportError(error) {
       if (signal.aborted) return;

@@ -24,7 +24,7 @@ export interface LinkOptions {
   address: SocketAddress;
   advertisedType: string | undefined;
   guard: LoginGuard;
-  /** Called before each login is sent, silent ones included. */
+  /** Not called for silent logins, which the client reports as a library change. */
   onLogin(): void;
 }
 
@@ -41,7 +41,6 @@ export function createLink(options: LinkOptions): Link {
     authorizeLogin(serverInfo) {
       const pairingGuid = guard.authorizeLogin({ address, serverInfo });
       notifyIdentified?.();
-      onLogin();
       return pairingGuid;
     },
   });
@@ -55,6 +54,7 @@ export function createLink(options: LinkOptions): Link {
       if (!login) {
         notifyIdentified = onIdentified;
         login = await client.logIn();
+        onLogin();
         return login;
       }
       const serverInfo = await client.getServerInfo();

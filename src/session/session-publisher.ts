@@ -17,7 +17,7 @@ export interface SessionPublisher {
   /** Leaves the counters to the next `publishCounters` or `publishStatus`. */
   publishConnected(capabilities: Capabilities, nowPlaying: NowPlaying): void;
   publishStatus(nowPlaying: NowPlaying, isRepeat: boolean): void;
-  /** Raises both counters for the next publication: a new session may follow a player restart. */
+  /** Raises the library revision for the next `publishCounters` or `publishStatus`. */
   recordLogin(): void;
   publishLibraryChange(): void;
   publishCounters(): void;
@@ -80,7 +80,6 @@ export function createSessionPublisher(options: SessionPublisherOptions): Sessio
       publishSnapshot(nowPlaying, { statusCount, libraryRevision });
     },
     recordLogin() {
-      statusCount += 1;
       libraryRevision += 1;
     },
     publishLibraryChange() {

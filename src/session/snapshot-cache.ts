@@ -16,14 +16,7 @@ export interface Snapshot {
 
 const artworkSchema = v.object({
   cacheKey: v.string(),
-  source: v.union([
-    v.object({ type: v.literal('nowPlaying') }),
-    v.object({
-      type: v.picklist(['item', 'album', 'artist', 'container']),
-      libraryId: v.number(),
-      id: v.string(),
-    }),
-  ]),
+  source: v.object({ type: v.literal('nowPlaying') }),
 });
 
 const snapshotSchema: v.GenericSchema<unknown, Snapshot> = v.object({
