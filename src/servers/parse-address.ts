@@ -13,6 +13,8 @@ export type ParsedAddress =
   { type: 'valid'; address: SocketAddress } | { type: 'invalid'; errorCode: AddressErrorCode };
 
 const SUPPORTED_SCHEMES = ['http', 'daap', 'dacp'];
+/** Resolvers read such a host as an IPv4 address, filling in missing parts. */
+const NUMERIC_LAST_LABEL = /(^|\.)([\d ]+|0x[\da-f]*)$/;
 const HOSTNAME_LABEL = /^(?!-)[a-z0-9_-]{1,63}$/;
 
 function normalizeText(text: string): string {
@@ -46,7 +48,11 @@ function parseIpv4(text: string): string | null {
 
 function parseIpv6(text: string): string | null {
   const [, literal = '', zone = ''] = /^([^%]*)(%\w+)?$/.exec(text) ?? [];
-  return v.IPV6_REGEX.test(literal) ? literal + zone : null;
+  // The library's pattern knows only some of the forms that end in an IPv4 address.
+  const hexLiteral = literal.replace(/[^:]*\..*/, (ipv4) =>
+    v.IPV4_REGEX.test(ipv4) ? '0:0' : '?',
+  );
+  return v.IPV6_REGEX.test(hexLiteral) ? literal + zone : null;
 }
 
 function parseHostname(text: string): string | null {
@@ -62,7 +68,8 @@ function parsePort(text: string): number | null {
 
 function parseHost(text: string): { host: string | null; errorCode: AddressErrorCode } {
   if (text.includes(':')) return { host: parseIpv6(text), errorCode: 'invalidIpAddress' };
-  if (/^[\d. ]+$/.test(text)) return { host: parseIpv4(text), errorCode: 'invalidIpAddress' };
+  if (NUMERIC_LAST_LABEL.test(text))
+    return { host: parseIpv4(text), errorCode: 'invalidIpAddress' };
   return { host: parseHostname(text), errorCode: 'invalidHostname' };
 }
 

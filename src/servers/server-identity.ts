@@ -14,6 +14,16 @@ export function isSameAddress(first: SocketAddress, second: SocketAddress): bool
   return first.port === second.port && first.host.toLowerCase() === second.host.toLowerCase();
 }
 
+/** Without its TXT record, Music can read as iTunes and another product as unknown. */
+function matchesProduct(expected: Fingerprint, actual: Fingerprint): boolean {
+  const products = [expected.product, actual.product];
+  return (
+    expected.product === actual.product ||
+    products.includes('unknown') ||
+    (products.includes('itunes') && products.includes('music'))
+  );
+}
+
 /** One common MAC address is enough, since a computer's interfaces come and go. */
 function matchesMacAddresses(expected: Fingerprint, actual: Fingerprint): boolean {
   return (
@@ -24,7 +34,8 @@ function matchesMacAddresses(expected: Fingerprint, actual: Fingerprint): boolea
 
 export function matchesFingerprint(expected: Fingerprint | null, actual: Fingerprint): boolean {
   return (
-    expected?.product === actual.product &&
+    expected !== null &&
+    matchesProduct(expected, actual) &&
     expected.libraryName === actual.libraryName &&
     matchesMacAddresses(expected, actual)
   );
@@ -34,7 +45,7 @@ export function matchesFingerprint(expected: Fingerprint | null, actual: Fingerp
 function contradictsFingerprint(expected: Fingerprint | null, actual: Fingerprint): boolean {
   if (!expected) return false;
   return (
-    expected.product !== actual.product ||
+    !matchesProduct(expected, actual) ||
     (expected.libraryName !== actual.libraryName && !matchesMacAddresses(expected, actual))
   );
 }

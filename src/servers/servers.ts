@@ -11,7 +11,7 @@ import {
 } from './probe-address';
 import { createSavedServers, type SavedServers } from './saved-servers';
 import { createServerDiscovery, type ServerDiscovery } from './server-discovery';
-import { applyResponder, findSavedServer, type Responder } from './server-identity';
+import { findSavedServer, type Responder } from './server-identity';
 
 export type AddByAddressErrorCode = AddressErrorCode | ProbeErrorCode;
 
@@ -58,7 +58,7 @@ export function createServers({ device, records, createClient }: ServersDependen
       discoveredServers,
     );
     if (!server || server.pairingState === 'revoked') return { type: 'unpaired', ...responder };
-    saved.updateServer(server.id, (current) => applyResponder(current, responder));
+    saved.updateServer(server.id, (current) => ({ ...current, ...responder.address }));
     return { type: 'paired', serverId: server.id };
   }
 
