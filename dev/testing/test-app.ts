@@ -1,5 +1,6 @@
 import { createServices, type Services } from '@/create-services';
 import { createDacpClient } from '@/dacp/dacp-client';
+import type { SocketAddress } from '@/device/sockets';
 import { probeAddress } from '@/servers/probe-address';
 import type { SessionProblem } from '@/session/session-problem';
 import type { SessionState } from '@/session/session-state';
@@ -30,6 +31,7 @@ export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
 export async function startTestApp({ beforeLaunch, ...options }: TestAppOptions = {}) {
   const device = createTestDevice(options);
   const noticeMessages: string[] = [];
+  const problemTypes: SessionProblem['type'][] = [];
   let services: Services;
 
   async function startPlayer(playerOptions: FakePlayerOptions) {
@@ -54,6 +56,9 @@ export async function startTestApp({ beforeLaunch, ...options }: TestAppOptions 
   async function launchApp() {
     services = createServices(device);
     services.notices.store.subscribe(({ notice }) => notice && noticeMessages.push(notice.message));
+    services.session.store.subscribe(({ problem }, previous) => {
+      if (problem && problem !== previous.problem) problemTypes.push(problem.type);
+    });
     await services.ready;
   }
 
@@ -88,10 +93,20 @@ export async function startTestApp({ beforeLaunch, ...options }: TestAppOptions 
     },
     /** Every notice so far, across restarts. */
     noticeMessages,
+    /** Every session problem that has been shown, across restarts. */
+    problemTypes,
     getSessionState,
     /** Waits until the session's state matches `expected`, as in `toMatchObject`. */
     waitForSession,
     waitForProblem: (type: SessionProblem['type']) => waitForSession({ problem: { type } }),
+    /** Resolves to the code that the phone shows, for `player.enterPairingCode`. */
+    startPairing(fallbackAddress?: SocketAddress) {
+      services.pairing.startPairing(fallbackAddress);
+      return waitUntil(() => {
+        const state = services.pairing.store.getState();
+        return state.type === 'waiting' ? state.code : '';
+      });
+    },
     /** Starts another fake player on the same network. The phone has not saved it. */
     startPlayer,
     /** Starts another fake player and saves its pairing, without connecting to it. */

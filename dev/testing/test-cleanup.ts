@@ -5,7 +5,8 @@ export function addCleanup(cleanup: () => unknown): void {
   cleanups.push(cleanup);
 }
 
-afterEach(async () => {
+/** Property tests call this after each run. */
+export async function runCleanups(): Promise<void> {
   const errors: unknown[] = [];
   for (const cleanup of cleanups.splice(0).reverse()) {
     try {
@@ -15,4 +16,6 @@ afterEach(async () => {
     }
   }
   if (errors.length > 0) throw errors[0];
-});
+}
+
+afterEach(runCleanups);
