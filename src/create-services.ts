@@ -3,6 +3,7 @@ import { createDacpClient } from '@/dacp/dacp-client';
 import type { Device } from '@/device/device';
 import { createDiagnostics, type Diagnostics } from '@/diagnostics/diagnostics';
 import { i18n } from '@/i18n/i18n';
+import { createLibraryBrowser, type LibraryBrowser } from '@/library/library-browser';
 import { createNotices, type Notices } from '@/notices/notices';
 import { createPairing, type Pairing } from '@/pairing/pairing';
 import { createServers, type Servers } from '@/servers/servers';
@@ -22,6 +23,7 @@ export interface Services {
   session: Session;
   diagnostics: Diagnostics;
   artwork: ArtworkService;
+  library: LibraryBrowser;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -47,6 +49,7 @@ export function createServices(device: Device): Services {
   const pairing = createPairing({ device, records, servers, onPaired: session.connect });
   const diagnostics = createDiagnostics({ device, servers, session });
   const artwork = createArtwork({ device, session });
+  const library = createLibraryBrowser({ session, servers, records, notices });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -54,7 +57,7 @@ export function createServices(device: Device): Services {
   });
 
   async function loadServices() {
-    await Promise.all([settings.loadSettings(), servers.loadServers()]);
+    await Promise.all([settings.loadSettings(), servers.loadServers(), library.loadCatalogs()]);
     await session.restoreSession();
   }
 
@@ -68,10 +71,12 @@ export function createServices(device: Device): Services {
     session,
     diagnostics,
     artwork,
+    library,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      library.dispose();
       artwork.dispose();
       diagnostics.cancelChecks();
       pairing.cancelPairing();

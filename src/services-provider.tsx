@@ -5,6 +5,7 @@ import { ArtworkProvider } from '@/artwork/artwork-provider';
 import { DeviceProvider } from '@/device/device-provider';
 import { DiagnosticsProvider } from '@/diagnostics/diagnostics-provider';
 import { i18n } from '@/i18n/i18n';
+import { LibraryBrowserProvider } from '@/library/library-browser-provider';
 import { NoticesProvider } from '@/notices/notices-provider';
 import { PairingProvider } from '@/pairing/pairing-provider';
 import { ServersProvider } from '@/servers/servers-provider';
@@ -29,6 +30,7 @@ export function ServicesProvider({
     bindProvider(SessionProvider, services.session),
     bindProvider(DiagnosticsProvider, services.diagnostics),
     bindProvider(ArtworkProvider, services.artwork),
+    bindProvider(LibraryBrowserProvider, services.library),
   ];
   return (
     <I18nextProvider i18n={i18n}>
