@@ -6,6 +6,7 @@ import { i18n } from '@/i18n/i18n';
 import { createLibraryBrowser, type LibraryBrowser } from '@/library/library-browser';
 import { createNotices, type Notices } from '@/notices/notices';
 import { createPairing, type Pairing } from '@/pairing/pairing';
+import { createPlayback, type Playback } from '@/playback/playback';
 import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
 import { createSettings, type Settings } from '@/settings/settings';
@@ -24,6 +25,7 @@ export interface Services {
   diagnostics: Diagnostics;
   artwork: ArtworkService;
   library: LibraryBrowser;
+  playback: Playback;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -50,6 +52,7 @@ export function createServices(device: Device): Services {
   const diagnostics = createDiagnostics({ device, servers, session });
   const artwork = createArtwork({ device, session });
   const library = createLibraryBrowser({ session, servers, records, notices });
+  const playback = createPlayback({ session, notices });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -72,10 +75,12 @@ export function createServices(device: Device): Services {
     diagnostics,
     artwork,
     library,
+    playback,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      playback.dispose();
       library.dispose();
       artwork.dispose();
       diagnostics.cancelChecks();

@@ -8,6 +8,7 @@ import { i18n } from '@/i18n/i18n';
 import { LibraryBrowserProvider } from '@/library/library-browser-provider';
 import { NoticesProvider } from '@/notices/notices-provider';
 import { PairingProvider } from '@/pairing/pairing-provider';
+import { PlaybackProvider } from '@/playback/playback-provider';
 import { ServersProvider } from '@/servers/servers-provider';
 import { SessionProvider } from '@/session/session-provider';
 import { SettingsProvider } from '@/settings/settings-provider';
@@ -31,6 +32,7 @@ export function ServicesProvider({
     bindProvider(DiagnosticsProvider, services.diagnostics),
     bindProvider(ArtworkProvider, services.artwork),
     bindProvider(LibraryBrowserProvider, services.library),
+    bindProvider(PlaybackProvider, services.playback),
   ];
   return (
     <I18nextProvider i18n={i18n}>
