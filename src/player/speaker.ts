@@ -4,6 +4,8 @@ export interface Speaker {
   active: boolean;
   /** The absolute level from 0 to 100, as its slider shows it. */
   volume: number;
+  /** Its level as a percentage of the master volume. Most players keep it at a master volume of 0. */
+  relativeVolume: number;
   isTvBox: boolean;
   isComputer: boolean;
   needsPassword: boolean;

@@ -35,6 +35,7 @@ export function readSpeakers(
       name: row.getText('minm'),
       active,
       volume: roundForPlayer((masterVolume * percentage) / 100, profile),
+      relativeVolume: Math.max(0, percentage),
       isTvBox: !isComputer && row.getFlag('caiv'),
       isComputer,
       needsPassword: !isComputer && row.getFlag('cahp'),

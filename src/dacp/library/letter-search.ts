@@ -7,6 +7,8 @@ import { MIN_DEEP_PAGE_ROWS, type RowRange } from './list-request';
 
 /** A request for this many names costs the player about as much as one more round of probes. */
 const WINDOW_ROWS = 4000;
+/** Within this many rows, two windows around the estimate are likely to hold the letter. */
+const MAX_WINDOWED_ROWS = 5 * WINDOW_ROWS;
 /** The first probes stand this share of the remaining rows to either side of the estimate. */
 const PROBE_SPREAD = 1 / 12;
 
@@ -53,7 +55,7 @@ export function findFirstIndex(count: number, isReached: (index: number) => bool
 
 /**
  * Finds the first row at or after `letter` in a list that offers no index. Each round reads two
- * short ranges of names around an interpolated estimate, until the remaining names fit in two requests.
+ * short ranges of names around an interpolated estimate, or two long ones once few rows remain.
  * `samples` keeps what was read for later searches of the same list.
  */
 export async function searchLetterIndex(
@@ -104,17 +106,18 @@ function planProbes(
   spread: number,
 ): RowRange[] {
   if (rowCount <= WINDOW_ROWS) return [{ offset, limit: rowCount }];
-  if (rowCount <= 2 * WINDOW_ROWS) {
-    const half = Math.ceil(rowCount / 2);
-    return [
-      { offset, limit: half },
-      { offset: offset + half, limit: rowCount - half },
-    ];
+  const getCenter = (margin: number) =>
+    offset + clamp(Math.round(rowCount * estimate), margin, rowCount - margin);
+
+  if (rowCount <= MAX_WINDOWED_ROWS) {
+    const limit = Math.min(WINDOW_ROWS, Math.floor(rowCount / 2));
+    const center = getCenter(limit);
+    return [center - limit, center].map((start) => ({ offset: start, limit }));
   }
-  const distance = Math.max(WINDOW_ROWS / 2, Math.floor(rowCount * spread));
-  const center = clamp(Math.round(rowCount * estimate), 2 * distance, rowCount - 2 * distance);
-  return [center - distance, center + distance].map((index) => ({
-    offset: offset + index,
+  const distance = Math.floor(rowCount * spread);
+  const center = getCenter(2 * distance);
+  return [center - distance, center + distance].map((start) => ({
+    offset: start,
     limit: MIN_DEEP_PAGE_ROWS,
   }));
 }
