@@ -1,0 +1,118 @@
+import sortBy from 'lodash/sortBy';
+import xor from 'lodash/xor';
+
+import type { SpeakerClient } from '@/player/player-client';
+import { hasErrorCode } from '@/player/player-error';
+import type { Speaker, SpeakerListing } from '@/player/speaker';
+
+import { findSpeaker, getActiveSpeakers, getScaledLevel, isSameLevel, type Mix } from './mix';
+import type { SpeakerFailure } from './speaker-failure';
+import { getCap, type VolumeCaps } from './volume-caps';
+
+/** A reported `relativeVolume` can be this many percentage points below the player's own. */
+const RELATIVE_VOLUME_ERROR = 0.5;
+
+export interface MixTransition {
+  /** What the player reported just now. */
+  listing: SpeakerListing;
+  /** `listing` after `reconcileMix`. */
+  current: Mix;
+  target: Mix;
+  caps: VolumeCaps;
+}
+
+export interface SendResult {
+  /** What the player reported after the last request. */
+  listing: SpeakerListing;
+  failures: SpeakerFailure[];
+}
+
+function getActiveIds(listing: SpeakerListing): string[] {
+  return getActiveSpeakers(listing).map(({ id }) => id);
+}
+
+function getLevelChange(before: SpeakerListing, { id, volume }: Speaker): number {
+  return volume - (findSpeaker(before, id)?.volume ?? volume);
+}
+
+/** Whether the player's own balance leads to `target` with one master volume request. */
+function canScaleToTarget({ listing, current, target, caps }: MixTransition): boolean {
+  const { masterVolume } = target;
+  if (masterVolume === current.masterVolume) return false;
+  return getActiveSpeakers(target).every(({ id, volume }) => {
+    const [known, reported] = [findSpeaker(current, id), findSpeaker(listing, id)];
+    if (!known || !reported) return false;
+    const relativeVolume = Math.min(100, reported.relativeVolume + RELATIVE_VOLUME_ERROR);
+    return (
+      getScaledLevel(known, masterVolume) === volume &&
+      // OwnTone rounds the scaled level down.
+      isSameLevel(Math.floor((reported.relativeVolume * masterVolume) / 100), volume) &&
+      getScaledLevel({ ...reported, relativeVolume }, masterVolume) <=
+        Math.min(volume + 1, getCap(caps, id))
+    );
+  });
+}
+
+/**
+ * Takes the player from `current` to `target`, one command at a time: lowers, switches speakers,
+ * then raises. A speaker whose level is the same in both gets no request.
+ */
+export async function sendMix(client: SpeakerClient, transition: MixTransition): Promise<SendResult> {
+  const { current, target } = transition;
+  const wasActive = ({ id }: Speaker) => findSpeaker(current, id)?.active;
+  const joiningSpeakers = getActiveSpeakers(target).filter((speaker) => !wasActive(speaker));
+  let { listing } = transition;
+
+  function isActive({ id }: Speaker) {
+    return findSpeaker(listing, id)?.active;
+  }
+
+  async function sendLevels(speakers: Speaker[]) {
+    for (const { id, volume } of speakers) {
+      if (!findSpeaker(listing, id)) continue;
+      await client.setSpeakerVolume(id, volume, listing);
+      listing = await client.getSpeakers();
+    }
+  }
+
+  async function sendSelection(): Promise<SpeakerFailure[]> {
+    // Always sent: the level that OwnTone reports for an inactive speaker can be far too low.
+    await sendLevels(joiningSpeakers);
+    const refusal = await client.setActiveSpeakers(getActiveIds(target)).catch((error: unknown) => {
+      if (hasErrorCode(error, 'speakerNeedsPassword', 'requestFailed')) return error;
+      throw error;
+    });
+    listing = await client.getSpeakers();
+    const failedSpeakers = getActiveSpeakers(target).filter((speaker) => !isActive(speaker));
+    if (refusal && failedSpeakers.length === 0) throw refusal;
+
+    if (getActiveIds(listing).length === 0 && getActiveIds(current).length > 0) {
+      await client.setActiveSpeakers(getActiveIds(current));
+      listing = await client.getSpeakers();
+    }
+    const isPasswordError = refusal?.code === 'speakerNeedsPassword' && failedSpeakers.length === 1;
+    return failedSpeakers.map(({ id, name, needsPassword }) => ({
+      id,
+      name,
+      reason: needsPassword || isPasswordError ? 'needsPassword' : 'refused',
+    }));
+  }
+
+  const isSelectionChanged = xor(getActiveIds(current), getActiveIds(target)).length > 0;
+  if (!isSelectionChanged && canScaleToTarget(transition)) {
+    await client.setMasterVolume(target.masterVolume);
+    return { listing: await client.getSpeakers(), failures: [] };
+  }
+
+  const loweredSpeakers = target.speakers.filter(
+    (speaker) => wasActive(speaker) && getLevelChange(current, speaker) < 0,
+  );
+  await sendLevels(sortBy(loweredSpeakers, 'volume'));
+  const failures = isSelectionChanged ? await sendSelection() : [];
+  const raisedSpeakers = getActiveSpeakers(target).filter(
+    (speaker) =>
+      isActive(speaker) && getLevelChange(wasActive(speaker) ? current : listing, speaker) > 0,
+  );
+  await sendLevels(sortBy(raisedSpeakers, 'volume').reverse());
+  return { listing, failures };
+}

@@ -1,0 +1,121 @@
+import sortBy from 'lodash/sortBy';
+import throttle from 'lodash/throttle';
+import unionBy from 'lodash/unionBy';
+
+import { PlayerError } from '@/player/player-error';
+import type { Session } from '@/session/session';
+import { foldText } from '@/text/fold-text';
+
+import { findSpeaker, type Mix } from './mix';
+import type { MixChange } from './mix-change';
+import { type ChangeResult, createMixQueue } from './mix-queue';
+import { findDropouts, type SpeakerFailure } from './speaker-failure';
+import type { SpeakerRecords } from './speaker-records';
+import type { SpeakersState } from './speakers-state';
+
+const MIX_RECORD_ID = 'last';
+const SAVE_INTERVAL_MS = 1000;
+/** For players with one fixed speaker, of which Rhythmbox sends a status every second. */
+const FIXED_SPEAKER_REFRESH_INTERVAL_MS = 10_000;
+
+interface ServerMixerOptions {
+  serverId: string;
+  session: Session;
+  records: SpeakerRecords;
+  onStateChange(): void;
+  onDropouts(dropouts: SpeakerFailure[]): void;
+}
+
+export type ServerMixer = ReturnType<typeof createServerMixer>;
+
+/** The speakers of one server, from its selection until the user leaves it. */
+export function createServerMixer(options: ServerMixerOptions) {
+  const { serverId, session, records, onStateChange } = options;
+  let mix: Mix | null = null;
+  let failures: SpeakerFailure[] = [];
+  let loadError: unknown = null;
+  /** False while `mix` predates the connection: what changed in between is no dropout. */
+  let isMixLive = false;
+  let isDisposed = false;
+
+  const getMix = () => mix ?? records.mixes.getValues(serverId)[MIX_RECORD_ID] ?? null;
+  const getCaps = () => records.caps.getValues(serverId);
+  const saveMix = throttle(
+    (value: Mix) => records.mixes.setValue(serverId, MIX_RECORD_ID, value),
+    SAVE_INTERVAL_MS,
+  );
+
+  const queue = createMixQueue({
+    getMix,
+    getCaps,
+    async runOperation(operation) {
+      // Nothing is sent before the caps are loaded.
+      await records.ready;
+      if (isDisposed) throw new PlayerError('cancelled', 'The user has left this server');
+      return session.runOperation(operation);
+    },
+    setMix(newMix) {
+      if (isDisposed) return;
+      mix = newMix;
+      loadError = null;
+      failures = failures.filter(({ id }) => !findSpeaker(newMix, id)?.active);
+      saveMix(newMix);
+      onStateChange();
+    },
+    onRead(listing) {
+      const dropouts = mix && isMixLive ? findDropouts(mix, listing) : [];
+      isMixLive = true;
+      failures = unionBy(dropouts, failures, 'id');
+      if (dropouts.length > 0) options.onDropouts(dropouts);
+    },
+    onError(error) {
+      loadError = error;
+      isMixLive = false;
+      onStateChange();
+    },
+  });
+
+  function refreshIfConnected() {
+    if (session.store.getState().state === 'connected') void queue.refreshMix();
+  }
+
+  const refreshThrottled = throttle(refreshIfConnected, FIXED_SPEAKER_REFRESH_INTERVAL_MS);
+  const unsubscribeFromSession = session.store.subscribe((current, previous) => {
+    if (current.state !== 'connected') isMixLive = false;
+    else if (previous.state !== 'connected') refreshIfConnected();
+    else if (current.statusCount === previous.statusCount) return;
+    else if (current.capabilities?.canSelectSpeakers) refreshIfConnected();
+    else refreshThrottled();
+  });
+
+  return {
+    serverId,
+    refreshMix: queue.refreshMix,
+    getState(): SpeakersState {
+      const { masterVolume = null, speakers = [] } = queue.getOptimisticMix() ?? {};
+      const scenes = sortBy(records.scenes.getValues(serverId), ({ name }) => foldText(name));
+      return { masterVolume, speakers, caps: getCaps(), scenes, failures, loadError };
+    },
+    async sendChange(change: MixChange): Promise<ChangeResult> {
+      const pendingResult = queue.enqueueChange(change);
+      onStateChange();
+      const result = await pendingResult;
+      if (result.type === 'sent' && result.failures.length > 0) {
+        failures = unionBy(result.failures, failures, 'id');
+        onStateChange();
+      }
+      return result;
+    },
+    dismissFailure(speakerId: string) {
+      failures = failures.filter((failure) => failure.id !== speakerId);
+      onStateChange();
+    },
+    dispose() {
+      isDisposed = true;
+      unsubscribeFromSession();
+      refreshThrottled.cancel();
+      saveMix.flush();
+      saveMix.cancel();
+    },
+  };
+}
