@@ -1,4 +1,11 @@
-import { clampLevel, findSpeaker, getActiveSpeakers, type Mix, scaleMix, updateSpeakers } from './mix';
+import {
+  clampLevel,
+  findSpeaker,
+  getActiveSpeakers,
+  type Mix,
+  scaleMix,
+  updateSpeakers,
+} from './mix';
 import { getSceneLevel, type Scene } from './scene';
 import { getCap, getMasterLimit, type VolumeCaps } from './volume-caps';
 

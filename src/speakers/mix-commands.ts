@@ -37,7 +37,8 @@ export function createMixCommands(context: CommandContext) {
   async function sendChange(change: MixChange): Promise<SpeakerFailure[] | null> {
     const result = await getMixer()?.sendChange(change);
     if (result?.type === 'failed') notices.showError(result.error);
-    if (result?.type === 'expired') notices.showNotice({ message: i18n.t('speakers.raiseExpired') });
+    if (result?.type === 'expired')
+      notices.showNotice({ message: i18n.t('speakers.raiseExpired') });
     return result?.type === 'sent' ? result.failures : null;
   }
 

@@ -83,7 +83,9 @@ export function createMixQueue(options: MixQueueOptions): MixQueue {
     setMix(reconcileMix(target, result.listing));
     for (const pending of batch) {
       const { failures } = result;
-      pending.resolve(expiredChanges.has(pending) ? { type: 'expired' } : { type: 'sent', failures });
+      pending.resolve(
+        expiredChanges.has(pending) ? { type: 'expired' } : { type: 'sent', failures },
+      );
     }
     // An AirPlay speaker takes seconds to connect, which is no outage.
     if (batch.some(({ change }) => change.type === 'setActive' || change.type === 'recallScene')) {

@@ -37,7 +37,10 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
         : validateSceneName(scene.name, scene);
     if (message !== null) notices.showNotice({ message });
     if (message !== null || !mixer) return false;
-    records.scenes.setValue(mixer.serverId, scene.id, { ...scene, name: collapseSpaces(scene.name) });
+    records.scenes.setValue(mixer.serverId, scene.id, {
+      ...scene,
+      name: collapseSpaces(scene.name),
+    });
     publishState();
     return true;
   }
@@ -54,7 +57,11 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
   return {
     validateSceneName,
     saveScene(name) {
-      storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() });
+      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() }))
+        return;
+      notices.showNotice({
+        message: i18n.t('speakers.scenes.saved', { name: collapseSpaces(name) }),
+      });
     },
     renameScene(scene, name) {
       storeScene({ ...scene, name });

@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n';
 import type { Speaker } from '@/player/speaker';
 import { foldText } from '@/text/fold-text';
 
@@ -18,8 +19,10 @@ export function captureSceneSpeakers(speakers: Speaker[]): SceneSpeaker[] {
   return getActiveSpeakers({ speakers }).map(({ id, name, volume }) => ({ id, name, volume }));
 }
 
-export function getMissingSpeakers(scene: Scene, speakers: Speaker[]): SceneSpeaker[] {
-  return scene.speakers.filter((saved) => !speakers.some(({ id }) => id === saved.id));
+export function describeSceneSpeakers(speakers: SceneSpeaker[]): string {
+  return speakers
+    .map(({ name, volume }) => i18n.t('speakers.scenes.speakerLevel', { name, volume }))
+    .join(i18n.t('speakers.nameSeparator'));
 }
 
 /** The level that recalling `scene` gives a speaker, or null when it switches the speaker off. */

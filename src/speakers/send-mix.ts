@@ -57,7 +57,10 @@ function canScaleToTarget({ listing, current, target, caps }: MixTransition): bo
  * Takes the player from `current` to `target`, one command at a time: lowers, switches speakers,
  * then raises. A speaker whose level is the same in both gets no request.
  */
-export async function sendMix(client: SpeakerClient, transition: MixTransition): Promise<SendResult> {
+export async function sendMix(
+  client: SpeakerClient,
+  transition: MixTransition,
+): Promise<SendResult> {
   const { current, target } = transition;
   const wasActive = ({ id }: Speaker) => findSpeaker(current, id)?.active;
   const joiningSpeakers = getActiveSpeakers(target).filter((speaker) => !wasActive(speaker));

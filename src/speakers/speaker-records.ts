@@ -75,7 +75,12 @@ export function openSpeakerRecords(records: RecordStorage) {
     /** By scene id. */
     scenes: openServerTable(records, { name: 'scenes', version: 1, schema: sceneSchema }),
     /** The last known mix, which a launch paints and unmutes to. */
-    mixes: openServerTable(records, { name: 'mixes', version: 1, schema: mixSchema, isCache: true }),
+    mixes: openServerTable(records, {
+      name: 'mixes',
+      version: 1,
+      schema: mixSchema,
+      isCache: true,
+    }),
   };
   return {
     ...tables,

@@ -1,0 +1,5 @@
+import { SpeakersPage } from '@/components/speakers/speakers-page';
+
+export default function SpeakersRoute() {
+  return <SpeakersPage />;
+}

@@ -1,0 +1,105 @@
+import compact from 'lodash/compact';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupItem } from '@/components/group-item';
+import { playSelectionHaptic } from '@/components/haptics';
+import { type FilledIconName, Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import type { Speaker } from '@/player/speaker';
+import { useSessionState } from '@/session/session-provider';
+import { MAX_VOLUME } from '@/speakers/mix';
+import type { SpeakerFailure } from '@/speakers/speaker-failure';
+import { useSpeakers, useSpeakersState } from '@/speakers/speakers-provider';
+import { getCap } from '@/speakers/volume-caps';
+import { ICON_SIZES, SPACING } from '@/theme/tokens';
+
+import { FailureActions } from './failure-actions';
+import { VolumeCapDialog } from './volume-cap-dialog';
+import { VolumeSlider } from './volume-slider';
+
+function getSpeakerIcon({ isComputer, isTvBox }: Speaker): FilledIconName {
+  if (isComputer) return 'laptop';
+  return isTvBox ? 'tv' : 'radio';
+}
+
+export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: SpeakerFailure }) {
+  const { id, name, active, volume } = speaker;
+  const { t } = useTranslation();
+  const { setSpeakerActive, setSpeakerVolume } = useSpeakers();
+  const cap = useSpeakersState((state) => getCap(state.caps, id));
+  const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
+  const canSetVolume = useSessionState((state) => state.nowPlaying?.canSetVolume ?? true);
+  const [isEditingCap, setIsEditingCap] = useState(false);
+
+  // A speaker that is being retried shows as active.
+  const shownFailure = active ? undefined : failure;
+  const isCapped = cap < MAX_VOLUME;
+  const icon = getSpeakerIcon(speaker);
+  const inactiveTone = shownFailure ? 'error' : 'tonal';
+  const details = compact([
+    speaker.isTvBox && t('speakers.tvBox'),
+    speaker.needsPassword && !active && t('speakers.hasPassword'),
+    isCapped && t('speakers.cap.value', { level: cap }),
+  ]);
+
+  function toggleSpeaker() {
+    playSelectionHaptic();
+    void setSpeakerActive(speaker, !active);
+  }
+
+  return (
+    <View>
+      <GroupItem
+        role="checkbox"
+        aria-checked={active}
+        icon={active ? icon : `${icon}-outline`}
+        iconTone={active ? 'filled' : inactiveTone}
+        title={name}
+        caption={shownFailure ? t(`speakers.status.${shownFailure.reason}`) : details.join(' · ')}
+        disabled={!areControlsEnabled}
+        onPress={toggleSpeaker}
+        style={!shownFailure && styles.heading}
+        indicator={
+          <View style={styles.checkbox}>
+            <Icon
+              name={active ? 'checkmark-circle' : 'ellipse-outline'}
+              color={active ? 'primary' : 'outline'}
+              size={ICON_SIZES.large}
+            />
+          </View>
+        }
+      />
+      {shownFailure ? (
+        <FailureActions failure={shownFailure} />
+      ) : (
+        <View style={styles.volume}>
+          <VolumeSlider
+            label={t('speakers.speakerVolume', { name })}
+            volume={active ? volume : Math.min(volume, cap)}
+            limit={cap}
+            disabled={!active || !areControlsEnabled || !canSetVolume}
+            onChange={(level) => setSpeakerVolume(id, level)}
+            leading={
+              <IconButton
+                icon={isCapped ? 'speedometer' : 'speedometer-outline'}
+                tone={isCapped ? 'selected' : 'plain'}
+                size={32}
+                label={t('speakers.cap.edit', { name })}
+                onPress={() => setIsEditingCap(true)}
+              />
+            }
+          />
+        </View>
+      )}
+      {isEditingCap && <VolumeCapDialog speaker={speaker} onClose={() => setIsEditingCap(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: 0 },
+  checkbox: { width: 40, alignItems: 'center' },
+  volume: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+});
