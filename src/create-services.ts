@@ -11,6 +11,7 @@ import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
 import { createSettings, type Settings } from '@/settings/settings';
 import { syncLanguage } from '@/settings/sync-language';
+import { createSpeakers, type Speakers } from '@/speakers/speakers';
 import { createRecordStorage, type RecordStorage } from '@/storage/record-storage';
 
 /** Everything that lives outside React. The entry point builds it once. */
@@ -26,6 +27,7 @@ export interface Services {
   artwork: ArtworkService;
   library: LibraryBrowser;
   playback: Playback;
+  speakers: Speakers;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -53,6 +55,7 @@ export function createServices(device: Device): Services {
   const artwork = createArtwork({ device, session });
   const library = createLibraryBrowser({ session, servers, records, notices });
   const playback = createPlayback({ session, notices });
+  const speakers = createSpeakers({ session, servers, records, notices });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -76,10 +79,12 @@ export function createServices(device: Device): Services {
     artwork,
     library,
     playback,
+    speakers,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      speakers.dispose();
       playback.dispose();
       library.dispose();
       artwork.dispose();

@@ -12,6 +12,7 @@ import { PlaybackProvider } from '@/playback/playback-provider';
 import { ServersProvider } from '@/servers/servers-provider';
 import { SessionProvider } from '@/session/session-provider';
 import { SettingsProvider } from '@/settings/settings-provider';
+import { SpeakersProvider } from '@/speakers/speakers-provider';
 
 import type { Services } from './create-services';
 
@@ -33,6 +34,7 @@ export function ServicesProvider({
     bindProvider(ArtworkProvider, services.artwork),
     bindProvider(LibraryBrowserProvider, services.library),
     bindProvider(PlaybackProvider, services.playback),
+    bindProvider(SpeakersProvider, services.speakers),
   ];
   return (
     <I18nextProvider i18n={i18n}>
