@@ -1,3 +1,6 @@
+import net from 'node:net';
+import { text as readUntilClosed } from 'node:stream/consumers';
+
 import { PROFILE_NAMES } from '@dev/fake-player/profiles/profiles';
 import { createMemoryDiscovery } from '@dev/stand-ins/memory-discovery';
 
@@ -25,6 +28,17 @@ async function holdPoll(session) {
   await waitUntil(() => session.player.getHeldPollCount() === 1);
   return { outcome };
 }
+
+test('Rhythmbox closes the connection after a 204 without announcing it', async () => {
+  const { player, addSessionId } = await startSession({ profile: 'rhythmbox' });
+  const socket = net.connect(player.address);
+  socket.write(`GET ${addSessionId('/ctrl-int/1/pause')} HTTP/1.1\r\n\r\n`);
+
+  const response = await readUntilClosed(socket);
+
+  expect(response).toMatch(/^HTTP\/1.1 204/);
+  expect(response).not.toMatch(/connection:/i);
+});
 
 describe('login', () => {
   test.each([

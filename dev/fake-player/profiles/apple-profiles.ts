@@ -33,6 +33,7 @@ export const ITUNES_12: Profile = {
     gzip: 'onRequest',
     identityEncodingLabel: null,
     isChunked: false,
+    closesAfterNoContent: false,
     requiredHeaders: ['host', 'viewer-only-client'],
     acceptsEncodedQuotes: true,
     requiresSessionIdLast: false,

@@ -39,6 +39,8 @@ export interface Profile {
     /** A `Content-Encoding` value that is sent with uncompressed bodies. */
     identityEncodingLabel: string | null;
     isChunked: boolean;
+    /** Closes the connection after each 204, without announcing it in a header. */
+    closesAfterNoContent: boolean;
     /** Lower-case names of the headers that every request must have. */
     requiredHeaders: string[];
     acceptsEncodedQuotes: boolean;

@@ -97,6 +97,7 @@ export const RHYTHMBOX = extendProfile(THIRD_PARTY, {
   http: {
     serverHeader: 'DMAP-Server: libdmapsharing2.9.41',
     gzip: 'never',
+    closesAfterNoContent: true,
     tagWidths: { asai: 4, msma: 4 },
   },
   session: { loginRefusalStatus: 403 },

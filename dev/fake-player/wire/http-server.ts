@@ -104,6 +104,7 @@ export function createHttpServer(options: HttpServerOptions) {
       if (start > 0) await delayRequest(request, intervalMs);
       connection.write(bytes.subarray(start, start + chunkBytes));
     }
+    if (response.status === 204 && profile.http.closesAfterNoContent) connection.close();
   }
 
   function acceptConnection(socket: TcpConnection) {
