@@ -41,9 +41,9 @@ export function useSliderGesture(options: SliderGestureOptions) {
         scheduleOnRN(onDrag, Math.round(newValue));
       }
     })
-    .onEnd((_event, isCompleted) => {
+    .onEnd((_event, isReleased) => {
       const finalValue = dragValue.get();
-      scheduleOnRN(onDragEnd, isCompleted && finalValue !== null ? Math.round(finalValue) : null);
+      scheduleOnRN(onDragEnd, isReleased && finalValue !== null ? Math.round(finalValue) : null);
     });
 
   const tap = Gesture.Tap()
