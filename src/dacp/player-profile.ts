@@ -2,6 +2,8 @@ import type { Capabilities } from '@/player/capabilities';
 import type { CollectionType } from '@/player/library';
 
 export interface ControlProfile {
+  /** The connection is closed, unannounced, after a 204. A command sent on it would be lost. */
+  closesAfterNoContent: boolean;
   /** Without `play`, only the toggle `playpause` resumes. */
   hasPlayCommand: boolean;
   isPauseToggle: boolean;

@@ -35,6 +35,7 @@ const ITUNES_10: PlayerProfile = {
   },
   expiredSessionStatuses: [401, 403],
   control: {
+    closesAfterNoContent: false,
     hasPlayCommand: true,
     isPauseToggle: false,
     canControlWhenStopped: true,
@@ -165,7 +166,12 @@ const MONKEYTUNES = extendProfile(TOUCHREMOTE, {
 /** Sends nothing that is known to crash or mislead any player. */
 const CAUTIOUS = extendProfile(ITUNES_10, {
   capabilities: { canSelectSpeakers: false, canSortByDateAdded: false, canPlayShuffled: false },
-  control: { hasPlayCommand: false, isPauseToggle: true, canControlWhenStopped: false },
+  control: {
+    hasPlayCommand: false,
+    isPauseToggle: true,
+    canControlWhenStopped: false,
+    closesAfterNoContent: true,
+  },
   library: {
     canPage: false,
     canSort: false,

@@ -16,6 +16,8 @@ export interface HttpRequest {
   timeoutMs: number;
   /** Whether `timeoutMs` counts from the last received byte and not from the start. */
   isIdleTimeout?: boolean;
+  /** Whether the server closes the connection after a 204 without announcing it. */
+  closesAfterNoContent?: boolean;
   /** After gunzip. */
   maxBodyBytes: number;
   headers?: Record<string, string>;

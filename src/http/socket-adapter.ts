@@ -12,6 +12,8 @@ declare module 'axios' {
     isIdempotent?: boolean;
     /** Whether each received chunk restarts `timeout`. */
     isIdleTimeout?: boolean;
+    /** Whether a connection that carried a 204 must not be reused. */
+    closesAfterNoContent?: boolean;
   }
 }
 
@@ -66,11 +68,13 @@ function sendRequest(pool: ConnectionPool, config: InternalAxiosRequestConfig) {
     try {
       if (abortError) throw abortError;
       activeConnection = connection;
-      return await connection.sendRequest({
+      const response = await connection.sendRequest({
         requestBytes,
         maxBodyBytes: maxContentLength,
         onProgress: () => isIdleTimeout && restartTimer(),
       });
+      if (response.status === 204 && config.closesAfterNoContent) connection.close();
+      return response;
     } catch (error) {
       if (!canRetry || !isReused || !hasErrorCode(error, 'connectionLost')) throw error;
     } finally {

@@ -155,7 +155,8 @@ export class Requester {
 
   private async sendInSession(path: string, settings: RequestSettings): Promise<HttpResponse> {
     const sessionPath = `${path}${path.includes('?') ? '&' : '?'}session-id=${this.session.id}`;
-    return this.http.sendRequest({ ...settings, path: sessionPath });
+    const { closesAfterNoContent } = this.profile.control;
+    return this.http.sendRequest({ ...settings, closesAfterNoContent, path: sessionPath });
   }
 
   private assertSessionAccepted(response: HttpResponse): void {

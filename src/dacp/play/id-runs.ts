@@ -72,7 +72,11 @@ export async function buildIdScript(
   itemIds: string[],
   mode: PlayMode,
 ): Promise<PlayScript> {
-  const { sort, runs } = await findRuns(scope, itemIds);
+  // Where each track takes a command, looking it up first would double the time for nothing.
+  const needsLookup = isReplacement(mode) || scope.store.profile.maxIdsPerQuery > 1;
+  const { sort, runs } = needsLookup
+    ? await findRuns(scope, itemIds)
+    : { sort: undefined, runs: [itemIds] };
   const select = (ids: string[]): Selection => ({
     clauses: [buildIdClause(ids)],
     sort,

@@ -46,6 +46,13 @@ async function startServer(handleRequest) {
 const readBodyText = (response) => Buffer.from(response.body).toString();
 
 describe('requests', () => {
+  it('opens a new connection after a 204 from a server that closes unannounced', async () => {
+    const { sendRequest, sockets } = await startServer((socket) => socket.write(NO_CONTENT));
+    await sendRequest({ closesAfterNoContent: true });
+    await sendRequest({ closesAfterNoContent: true });
+    expect(sockets).toHaveLength(2);
+  });
+
   it('sends quotes and plus signs unchanged', async () => {
     const { sendRequest, requests } = await startServer((socket) => socket.write(NO_CONTENT));
     await sendRequest({ path: "/items?query=('a:b%20c'+'d:e')" });
