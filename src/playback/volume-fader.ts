@@ -1,0 +1,105 @@
+import PQueue from 'p-queue';
+import * as v from 'valibot';
+
+import type { Session } from '@/session/session';
+import { isSameLevel } from '@/speakers/mix';
+import type { Speakers } from '@/speakers/speakers';
+import type { RecordStorage } from '@/storage/record-storage';
+
+import { getFadedVolume } from './sleep-plan';
+
+const fadeSchema = v.object({
+  originalVolume: v.number(),
+  /** What the fade has set. There are two while it is unknown whether a step has arrived. */
+  expectedVolumes: v.array(v.number()),
+});
+type Fade = v.InferOutput<typeof fadeSchema>;
+
+/**
+ * Lowers the selected server's master volume and stores the one to restore. A fade is forgotten as
+ * soon as the volume is not what it set, since the user has then chosen another.
+ */
+export interface VolumeFader {
+  startFade(): Promise<void>;
+  lowerVolume(remainingFraction: number): Promise<void>;
+  hasUnfinishedFade(): Promise<boolean>;
+  restoreVolume(): Promise<void>;
+  removeServer(serverId: string): void;
+}
+
+export interface VolumeFaderDependencies {
+  session: Session;
+  speakers: Speakers;
+  records: RecordStorage;
+}
+
+interface FadeContext {
+  serverId: string;
+  volume: number;
+  fade: Fade;
+}
+
+export function createVolumeFader(dependencies: VolumeFaderDependencies): VolumeFader {
+  const { session, speakers, records } = dependencies;
+  const table = records.openTable({ name: 'fades', version: 1, schema: fadeSchema });
+  const tasks = new PQueue({ concurrency: 1 });
+
+  /** Resolves to null when the player of `serverId` could not be read. */
+  async function readVolume(serverId: string) {
+    await speakers.refreshSpeakers();
+    const { masterVolume, loadError } = speakers.store.getState();
+    return session.store.getState().serverId === serverId && !loadError ? masterVolume : null;
+  }
+
+  async function readFade(serverId: string): Promise<FadeContext | undefined> {
+    const fade = await table.readRecord(serverId);
+    const volume = fade ? await readVolume(serverId) : null;
+    if (!fade || volume === null) return undefined;
+    if (fade.expectedVolumes.some((expected) => isSameLevel(expected, volume))) {
+      return { serverId, volume, fade };
+    }
+    await table.removeRecord(serverId);
+    return undefined;
+  }
+
+  /** Runs `task` after all earlier ones, for the server that is selected now. */
+  async function enqueueTask<Result>(task: (serverId: string) => Promise<Result>) {
+    const { serverId } = session.store.getState();
+    return serverId === null ? undefined : tasks.add(() => task(serverId));
+  }
+
+  /** Skips `task` when there is no fade. */
+  function enqueueFadeTask<Result>(task: (context: FadeContext) => Promise<Result>) {
+    return enqueueTask(async (serverId) => {
+      const context = await readFade(serverId);
+      return context && task(context);
+    });
+  }
+
+  return {
+    startFade: () =>
+      enqueueTask(async (serverId) => {
+        // An interrupted fade still holds the volume that the user chose.
+        if (await readFade(serverId)) return;
+        const volume = await readVolume(serverId);
+        if (!volume) return;
+        await table.writeRecord(serverId, { originalVolume: volume, expectedVolumes: [volume] });
+      }),
+    lowerVolume: (remainingFraction) =>
+      enqueueFadeTask(async ({ serverId, volume, fade }) => {
+        const target = getFadedVolume(fade.originalVolume, remainingFraction);
+        if (target >= volume) return;
+        // Not awaited: the step would overwrite a change that the user made during the write.
+        void table.writeRecord(serverId, { ...fade, expectedVolumes: [volume, target] });
+        if (await speakers.setMasterVolume(target)) {
+          await table.writeRecord(serverId, { ...fade, expectedVolumes: [target] });
+        }
+      }),
+    hasUnfinishedFade: async () => (await enqueueTask(readFade)) !== undefined,
+    restoreVolume: () =>
+      enqueueFadeTask(async ({ serverId, fade }) => {
+        if (await speakers.setMasterVolume(fade.originalVolume)) await table.removeRecord(serverId);
+      }),
+    removeServer: (serverId) => void tasks.add(() => table.removeRecord(serverId)),
+  };
+}
