@@ -7,6 +7,7 @@ import { createLibraryBrowser, type LibraryBrowser } from '@/library/library-bro
 import { createNotices, type Notices } from '@/notices/notices';
 import { createPairing, type Pairing } from '@/pairing/pairing';
 import { createPlayback, type Playback } from '@/playback/playback';
+import { createSleepCountdown, type SleepCountdown } from '@/playback/sleep-countdown';
 import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
 import { createSettings, type Settings } from '@/settings/settings';
@@ -28,6 +29,7 @@ export interface Services {
   library: LibraryBrowser;
   playback: Playback;
   speakers: Speakers;
+  sleepCountdown: SleepCountdown;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -56,6 +58,14 @@ export function createServices(device: Device): Services {
   const library = createLibraryBrowser({ session, servers, records, notices });
   const playback = createPlayback({ session, notices });
   const speakers = createSpeakers({ session, servers, records, notices });
+  const sleepCountdown = createSleepCountdown({
+    session,
+    playback,
+    speakers,
+    servers,
+    records,
+    notices,
+  });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -80,10 +90,12 @@ export function createServices(device: Device): Services {
     library,
     playback,
     speakers,
+    sleepCountdown,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      sleepCountdown.dispose();
       speakers.dispose();
       playback.dispose();
       library.dispose();

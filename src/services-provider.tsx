@@ -9,6 +9,7 @@ import { LibraryBrowserProvider } from '@/library/library-browser-provider';
 import { NoticesProvider } from '@/notices/notices-provider';
 import { PairingProvider } from '@/pairing/pairing-provider';
 import { PlaybackProvider } from '@/playback/playback-provider';
+import { SleepCountdownProvider } from '@/playback/sleep-countdown-provider';
 import { ServersProvider } from '@/servers/servers-provider';
 import { SessionProvider } from '@/session/session-provider';
 import { SettingsProvider } from '@/settings/settings-provider';
@@ -35,6 +36,7 @@ export function ServicesProvider({
     bindProvider(LibraryBrowserProvider, services.library),
     bindProvider(PlaybackProvider, services.playback),
     bindProvider(SpeakersProvider, services.speakers),
+    bindProvider(SleepCountdownProvider, services.sleepCountdown),
   ];
   return (
     <I18nextProvider i18n={i18n}>
