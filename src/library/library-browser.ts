@@ -12,6 +12,9 @@ import type { SessionState } from '@/session/session-state';
 import type { RecordStorage } from '@/storage/record-storage';
 
 import { catalogSchema, fetchCatalog, type LibraryCatalog } from './library-catalog';
+import type { ListPosition } from './list-lines';
+import { createListQueries, PAGE_SCOPES } from './list-queries';
+import { startPageEviction } from './page-eviction';
 
 /** Some players announce no library change, so older data is read again when it is next shown. */
 const STALE_TIME_MS = 5 * 60_000;
@@ -36,6 +39,7 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     },
   });
   const catalogTable = records.openTable(CATALOG_TABLE);
+  const listPositions = new Map<string, ListPosition>();
   let savedCatalogs = new Map<string, LibraryCatalog>();
 
   function saveCatalog(catalog: LibraryCatalog) {
@@ -62,20 +66,26 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     });
   }
 
+  function retryFailedQueries() {
+    void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+  }
+
   function handleSessionChange(current: SessionState, previous: SessionState) {
     if (current.serverId !== previous.serverId) {
       queryClient.clear();
+      listPositions.clear();
     } else if (current.libraryRevision !== previous.libraryRevision) {
       // A refused request causes a login, which raises the revision: repeating it would loop.
       void queryClient.invalidateQueries({
         predicate: ({ state }) => !hasErrorCode(state.error, 'sessionRefused'),
       });
     } else if (current.state === 'connected' && previous.state !== 'connected') {
-      void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+      retryFailedQueries();
     }
   }
 
   const subscriptions = [
+    startPageEviction(queryClient.getQueryCache(), PAGE_SCOPES),
     session.store.subscribe(handleSessionChange),
     servers.subscribeToForget((serverId) => {
       savedCatalogs.delete(serverId);
@@ -85,7 +95,11 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
 
   return {
     queryClient,
+    /** The last scroll position of each list that can be reopened. */
+    listPositions,
     getCatalogOptions,
+    retryFailedQueries,
+    ...createListQueries(session, notices, queryClient),
 
     async loadCatalogs() {
       savedCatalogs = await catalogTable.readAllRecords();

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FilledIconName } from '@/components/icon';
+import { SECTION_ICONS } from '@/components/library/library-icons';
+import { useCatalogQuery } from '@/library/library-browser-provider';
 import { useSessionState } from '@/session/session-provider';
 
 export interface Destination {
@@ -24,6 +26,7 @@ function useDestinationGroups(): DestinationGroup[] {
   const hasServer = useSessionState((state) => state.serverId !== null);
   const capabilities = useSessionState((state) => state.capabilities);
   const queueListing = capabilities?.queue.listing ?? 'none';
+  const sections = useCatalogQuery().data?.sections ?? [];
 
   const groups: DestinationGroup[] = [
     {
@@ -36,12 +39,21 @@ function useDestinationGroups(): DestinationGroup[] {
           icon: 'list',
           label: t(`shell.${queueListing}`),
         },
-        capabilities?.canSelectSpeakers && {
+        capabilities && {
           href: '/speakers',
           icon: 'volume-high',
           label: t('shell.speakers'),
         },
       ]),
+    },
+    {
+      id: 'library',
+      title: t('library.title'),
+      destinations: sections.map((section) => ({
+        href: `/library/${section}`,
+        icon: SECTION_ICONS[section],
+        label: t(`library.sections.${section}`),
+      })),
     },
     {
       id: 'app',

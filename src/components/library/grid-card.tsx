@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ListRowProps } from '@/components/list-row';
+import { PressableContainer } from '@/components/pressable-container';
+import { ThemedText } from '@/components/themed-text';
+import { SPACING } from '@/theme/tokens';
+
+export const CARD_PADDING = 6;
+
+export function getCardArtworkSize(cardWidth: number): number {
+  return Math.floor(cardWidth - 2 * (CARD_PADDING + StyleSheet.hairlineWidth));
+}
+
+interface GridCardProps extends ListRowProps {
+  width: number;
+  label: string;
+}
+
+/** `ListRow` stood upright: `leading` is artwork of `getCardArtworkSize`. */
+export function GridCard({
+  width,
+  leading,
+  title,
+  titleLineCount,
+  caption,
+  trailing,
+  ...containerProps
+}: GridCardProps) {
+  return (
+    <PressableContainer
+      style={[styles.card, { width }]}
+      contentStyle={styles.content}
+      trailing={<View style={styles.trailing}>{trailing}</View>}
+      {...containerProps}
+    >
+      {leading}
+      <View style={styles.texts}>
+        <ThemedText variant="denseTitle" numberOfLines={titleLineCount}>
+          {title}
+        </ThemedText>
+        {caption ? (
+          <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {caption}
+          </ThemedText>
+        ) : null}
+      </View>
+    </PressableContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'stretch' },
+  content: { paddingTop: CARD_PADDING, paddingHorizontal: CARD_PADDING },
+  texts: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 58,
+    paddingVertical: SPACING.sm,
+    paddingLeft: CARD_PADDING,
+    paddingRight: SPACING.xl,
+  },
+  trailing: { position: 'absolute', right: 0, bottom: 5 },
+});
