@@ -33,3 +33,13 @@ export async function dragPointer(page, from, to) {
   await page.mouse.move(to.x, to.y, { steps: 20 });
   await page.mouse.up();
 }
+
+export async function readPairingCode(page) {
+  const digits = await page.getByRole('img', { name: /^Pairing code/ }).innerText();
+  return digits.replace(/\D/g, '');
+}
+
+/** Leaves out the screens that stay mounted beneath the current one. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
