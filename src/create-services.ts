@@ -8,6 +8,7 @@ import { createNotices, type Notices } from '@/notices/notices';
 import { createPairing, type Pairing } from '@/pairing/pairing';
 import { createPlayback, type Playback } from '@/playback/playback';
 import { createSleepCountdown, type SleepCountdown } from '@/playback/sleep-countdown';
+import { createSearch, type Search } from '@/search/search';
 import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
 import { createSettings, type Settings } from '@/settings/settings';
@@ -30,6 +31,7 @@ export interface Services {
   playback: Playback;
   speakers: Speakers;
   sleepCountdown: SleepCountdown;
+  search: Search;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -66,6 +68,7 @@ export function createServices(device: Device): Services {
     records,
     notices,
   });
+  const search = createSearch({ session, servers, records, library });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -73,7 +76,12 @@ export function createServices(device: Device): Services {
   });
 
   async function loadServices() {
-    await Promise.all([settings.loadSettings(), servers.loadServers(), library.loadCatalogs()]);
+    await Promise.all([
+      settings.loadSettings(),
+      servers.loadServers(),
+      library.loadCatalogs(),
+      search.recents.loadRecentSearches(),
+    ]);
     await session.restoreSession();
   }
 
@@ -91,10 +99,12 @@ export function createServices(device: Device): Services {
     playback,
     speakers,
     sleepCountdown,
+    search,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      search.dispose();
       sleepCountdown.dispose();
       speakers.dispose();
       playback.dispose();

@@ -10,6 +10,7 @@ import { NoticesProvider } from '@/notices/notices-provider';
 import { PairingProvider } from '@/pairing/pairing-provider';
 import { PlaybackProvider } from '@/playback/playback-provider';
 import { SleepCountdownProvider } from '@/playback/sleep-countdown-provider';
+import { SearchProvider } from '@/search/search-provider';
 import { ServersProvider } from '@/servers/servers-provider';
 import { SessionProvider } from '@/session/session-provider';
 import { SettingsProvider } from '@/settings/settings-provider';
@@ -37,6 +38,7 @@ export function ServicesProvider({
     bindProvider(PlaybackProvider, services.playback),
     bindProvider(SpeakersProvider, services.speakers),
     bindProvider(SleepCountdownProvider, services.sleepCountdown),
+    bindProvider(SearchProvider, services.search),
   ];
   return (
     <I18nextProvider i18n={i18n}>

@@ -8,7 +8,13 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 // Keeps home beneath a screen that was opened by a link.
 export const unstable_settings = { anchor: 'index' };
 
-const PUSHED_ROUTES = ['collection', 'pairing', 'connection-help', 'settings/about'];
+const PUSHED_ROUTES = [
+  'collection',
+  'search-group',
+  'pairing',
+  'connection-help',
+  'settings/about',
+];
 
 export default function ScreensLayout() {
   const { colors, motionScale } = useTheme();
