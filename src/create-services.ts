@@ -8,6 +8,7 @@ import { createNotices, type Notices } from '@/notices/notices';
 import { createPairing, type Pairing } from '@/pairing/pairing';
 import { createPlayback, type Playback } from '@/playback/playback';
 import { createSleepCountdown, type SleepCountdown } from '@/playback/sleep-countdown';
+import { createQueue, type Queue } from '@/queue/queue';
 import { createSearch, type Search } from '@/search/search';
 import { createServers, type Servers } from '@/servers/servers';
 import { createSession, type Session } from '@/session/session';
@@ -32,6 +33,7 @@ export interface Services {
   speakers: Speakers;
   sleepCountdown: SleepCountdown;
   search: Search;
+  queue: Queue;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -69,6 +71,7 @@ export function createServices(device: Device): Services {
     notices,
   });
   const search = createSearch({ session, servers, records, library });
+  const queue = createQueue({ device, session, notices });
 
   // The user may have freed some storage while away.
   const unsubscribeFromLifecycle = device.lifecycle.subscribe((isForeground) => {
@@ -100,10 +103,12 @@ export function createServices(device: Device): Services {
     speakers,
     sleepCountdown,
     search,
+    queue,
     ready: loadServices(),
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      queue.dispose();
       search.dispose();
       sleepCountdown.dispose();
       speakers.dispose();

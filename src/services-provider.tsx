@@ -10,6 +10,7 @@ import { NoticesProvider } from '@/notices/notices-provider';
 import { PairingProvider } from '@/pairing/pairing-provider';
 import { PlaybackProvider } from '@/playback/playback-provider';
 import { SleepCountdownProvider } from '@/playback/sleep-countdown-provider';
+import { QueueProvider } from '@/queue/queue-provider';
 import { SearchProvider } from '@/search/search-provider';
 import { ServersProvider } from '@/servers/servers-provider';
 import { SessionProvider } from '@/session/session-provider';
@@ -39,6 +40,7 @@ export function ServicesProvider({
     bindProvider(SpeakersProvider, services.speakers),
     bindProvider(SleepCountdownProvider, services.sleepCountdown),
     bindProvider(SearchProvider, services.search),
+    bindProvider(QueueProvider, services.queue),
   ];
   return (
     <I18nextProvider i18n={i18n}>
