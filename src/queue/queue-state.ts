@@ -1,0 +1,34 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { QueueContents, QueueRow } from './queue-contents';
+import { applyEdit, type QueueEdit } from './queue-edits';
+
+/** The size of the first read and of each increase. Undo restores only rows that were read. */
+export const ROW_LIMIT_STEP = 1000;
+
+export interface QueueState {
+  /** As the player last listed them. Null before the first read. */
+  contents: QueueContents | null;
+  /** Edits that the player has not confirmed yet, oldest first. */
+  pendingEdits: QueueEdit[];
+  /** The error of the last background read, or null. */
+  error: unknown;
+  rowLimit: number;
+}
+
+export type QueueStateStore = StoreApi<QueueState>;
+
+export const INITIAL_QUEUE_STATE: QueueState = {
+  contents: null,
+  pendingEdits: [],
+  error: null,
+  rowLimit: ROW_LIMIT_STEP,
+};
+
+export function getDisplayedContents({ contents, pendingEdits }: QueueState): QueueContents | null {
+  return contents && pendingEdits.reduce(applyEdit, contents);
+}
+
+export function getDisplayedRows(store: QueueStateStore): QueueRow[] {
+  return getDisplayedContents(store.getState())?.rows ?? [];
+}
