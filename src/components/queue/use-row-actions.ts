@@ -1,0 +1,52 @@
+import compact from 'lodash/compact';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { SheetAction } from '@/components/action-sheet';
+import type { IconName } from '@/components/icon';
+import type { MoveDirection } from '@/queue/queue-edits';
+import { useQueue } from '@/queue/queue-provider';
+import { useSessionState } from '@/session/session-provider';
+
+import type { RowItem } from './queue-layout';
+
+const MOVE_ICONS: Record<MoveDirection, IconName> = {
+  top: 'return-down-forward',
+  up: 'arrow-up',
+  down: 'arrow-down',
+  end: 'arrow-down-circle-outline',
+};
+
+/** The equivalents of a row's gestures, for its menu and for screen readers. */
+export function useRowActions({ row, isFirst, isLast }: Omit<RowItem, 'type'>): SheetAction[] {
+  const { t } = useTranslation();
+  const queue = useQueue();
+  const capabilities = useSessionState((state) => state.capabilities?.queue);
+  const isEndListed = useStore(queue.store, ({ contents }) => contents?.isComplete);
+  const directions = compact<MoveDirection>([
+    !isFirst && 'top',
+    !isFirst && 'up',
+    !isLast && 'down',
+    !isLast && isEndListed && 'end',
+  ]);
+  const moveActions = directions.map((direction) => ({
+    label: t(`queue.move.${direction}`),
+    icon: MOVE_ICONS[direction],
+    onPress: () => queue.moveRow(row, direction),
+  }));
+
+  return compact<SheetAction>([
+    capabilities?.canJump && {
+      label: t('queue.actions.playNow'),
+      icon: 'play-outline',
+      onPress: () => queue.playRow(row),
+    },
+    ...(capabilities?.canMove ? moveActions : []),
+    capabilities?.canRemove && {
+      label: t('queue.actions.remove'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => queue.removeRow(row.key),
+    },
+  ]);
+}
