@@ -35,7 +35,7 @@ export function useRowActions({ row, isFirst, isLast }: Omit<RowItem, 'type'>): 
     onPress: () => queue.moveRow(row, direction),
   }));
 
-  return compact<SheetAction>([
+  const actions: (SheetAction | false | undefined)[] = [
     capabilities?.canJump && {
       label: t('queue.actions.playNow'),
       icon: 'play-outline',
@@ -48,5 +48,6 @@ export function useRowActions({ row, isFirst, isLast }: Omit<RowItem, 'type'>): 
       isDestructive: true,
       onPress: () => queue.removeRow(row.key),
     },
-  ]);
+  ];
+  return compact(actions);
 }

@@ -13,13 +13,15 @@ test('reads once after connecting and not again in an idle minute', async () => 
 });
 
 test('reads once for a burst of statuses', async () => {
-  const app = await startUnobservedApp();
+  const app = await startUnobservedApp('owntone');
+  await app.flushRequests();
+  const readCount = countReads(app);
   for (let volume = 10; volume < 20; volume++) {
     app.player.setVolume(volume);
     await jest.advanceTimersByTimeAsync(100);
   }
   await app.flushRequests();
-  expect(countReads(app)).toBe(2);
+  expect(countReads(app)).toBe(readCount + 1);
 });
 
 test('defers the read while the app is in the background', async () => {

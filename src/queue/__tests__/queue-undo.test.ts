@@ -111,7 +111,7 @@ test('restores the listed part of a longer queue and says so', async () => {
 test('counts the tracks that have left the library', async () => {
   const app = await startQueueApp('itunes12', 'ABCD');
   await waitForPromise(app.playTitles('X'));
-  app.player.removeTracks(({ title }) => title === 'C');
+  app.player.removeTracks(['C']);
   await app.pressNoticeAction();
   expect(app.getPlayerQueue()).toBe('A|BD');
   expect(app.getNotice().message).toMatch('except for 1 track');
