@@ -16,10 +16,15 @@ interface IndexEntry {
   /** By ascending size. */
   images: { sizePx: number; uri: string }[];
   /**
-   * By source type, since a track can lack the cover that its album has. The value is the library
-   * revision at which the player said so, or null after a failed load.
+   * By source type, since a track can lack the cover that its album has. The value is the version
+   * for which the player said so, or null after a failed load.
    */
-  misses: Partial<Record<ArtworkRef['source']['type'], number | null>>;
+  misses: Partial<Record<ArtworkRef['source']['type'], string | null>>;
+}
+
+/** A reference from an earlier session can miss a cover that a current one finds. */
+function getMissVersion({ source }: ArtworkRef, libraryRevision: number): string {
+  return `${libraryRevision}:${source.type === 'nowPlaying' ? '' : source.sessionStartedAtMs}`;
 }
 
 /** What is known about one server's most recently used covers. */
@@ -38,7 +43,7 @@ export class ArtworkIndex {
   needsLoad(artwork: ArtworkRef, sizePx: number, libraryRevision: number): boolean {
     const { images, misses } = this.touchEntry(artwork);
     const hasImage = images.some((image) => image.sizePx >= sizePx);
-    return !hasImage && misses[artwork.source.type] !== libraryRevision;
+    return !hasImage && misses[artwork.source.type] !== getMissVersion(artwork, libraryRevision);
   }
 
   addImage(artwork: ArtworkRef, sizePx: number, uri: string): void {
@@ -53,7 +58,7 @@ export class ArtworkIndex {
   }
 
   recordNoCover(artwork: ArtworkRef, libraryRevision: number): void {
-    this.touchEntry(artwork).misses[artwork.source.type] = libraryRevision;
+    this.touchEntry(artwork).misses[artwork.source.type] = getMissVersion(artwork, libraryRevision);
   }
 
   recordFailure(artwork: ArtworkRef): void {
