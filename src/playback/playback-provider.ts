@@ -2,13 +2,16 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { createRequiredContext } from '@/context/create-required-context';
-import type { NowPlaying } from '@/player/now-playing';
+import { getTrackKey, type NowPlaying } from '@/player/now-playing';
 
 import type { Playback, PlaybackState } from './playback';
 import { hasLoadedTrack } from './playback-rules';
 
 /** The status without the position, which some players report every second. */
-export type LoadedTrack = Omit<NowPlaying, 'elapsedMs'>;
+export interface LoadedTrack extends Omit<NowPlaying, 'elapsedMs'> {
+  /** From `getTrackKey`. */
+  key: string;
+}
 
 export const [PlaybackProvider, usePlayback] = createRequiredContext<Playback>('Playback');
 
@@ -20,7 +23,7 @@ export function usePlaybackState<Value>(selector: (state: PlaybackState) => Valu
 function selectLoadedTrack({ nowPlaying }: PlaybackState): LoadedTrack | null {
   if (!hasLoadedTrack(nowPlaying)) return null;
   const { elapsedMs, ...track } = nowPlaying;
-  return track;
+  return { ...track, key: getTrackKey(nowPlaying) };
 }
 
 /** Null while the player is stopped or has not answered. */

@@ -4,9 +4,6 @@ import type { MediaKind } from '@/player/library';
 import { getTrackKey, type NowPlaying, type RepeatMode } from '@/player/now-playing';
 import type { ItemRef } from '@/player/play-request';
 
-export const SKIP_BACK_MS = 15_000;
-export const SKIP_FORWARD_MS = 30_000;
-
 /** Players land on a nearby frame, and some report whole seconds. */
 const POSITION_TOLERANCE_MS = 2000;
 /** A seek to the very end can fail, since no frame starts there. */

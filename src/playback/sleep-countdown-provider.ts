@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/context/create-required-context';
+import { useDevice } from '@/device/device-provider';
 
 import type { SleepCountdown } from './sleep-countdown';
 import type { SleepPlan } from './sleep-plan';
@@ -10,4 +11,9 @@ export const [SleepCountdownProvider, useSleepCountdown] =
 
 export function useSleepPlan(): SleepPlan | null {
   return useStore(useSleepCountdown().store, (state) => state.plan);
+}
+
+/** Whether the countdown stops when the app leaves the screen: iOS has no foreground service. */
+export function useNeedsForeground(): boolean {
+  return useDevice().glance.android === null;
 }

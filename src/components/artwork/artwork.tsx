@@ -10,6 +10,8 @@ export interface ArtworkProps extends CoverProps {
   /** The width and height. */
   size: number;
   shape?: 'square' | 'round';
+  /** Dissolves from one cover to the next. Not for recycled rows. */
+  hasTransition?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useArtworkService, useArtworkUri } from '@/artwork/artwork-provider';
@@ -19,22 +20,26 @@ export interface CoverProps {
 interface CoverImageProps extends CoverProps {
   width: number;
   height: number;
-  /** How long one image takes to dissolve into the next. */
-  transitionMs?: number;
+  /** Keeps one image until the next has loaded, and then dissolves into it. */
+  hasTransition?: boolean;
   /** Reduces the cover to a wash of its colours. */
   isBlurred?: boolean;
 }
 
+const TRANSITION_MS = 400;
 const BLURRED_SIZE_PX = 192;
 const BLUR_RADIUS = 60;
 
 /** Decorative: the text beside a cover names it. Renders nothing while the cover is loading. */
 export function CoverImage(props: CoverImageProps) {
-  const { artwork, seed, icon = 'musical-notes', width, height, transitionMs = 0 } = props;
+  const { artwork, seed, icon = 'musical-notes', width, height, hasTransition } = props;
   const { motionScale } = useTheme();
   const service = useArtworkService();
   const displayedSizePx = PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height));
-  const uri = useArtworkUri(artwork, props.isBlurred ? BLURRED_SIZE_PX : displayedSizePx);
+  const knownUri = useArtworkUri(artwork, props.isBlurred ? BLURRED_SIZE_PX : displayedSizePx);
+  const [heldUri, setHeldUri] = useState(knownUri);
+  if (hasTransition && knownUri !== undefined && knownUri !== heldUri) setHeldUri(knownUri);
+  const uri = hasTransition ? heldUri : knownUri;
 
   if (uri === undefined) return null;
   if (uri === null || !artwork) {
@@ -49,8 +54,8 @@ export function CoverImage(props: CoverImageProps) {
       // The file is in the disk cache already.
       cachePolicy="memory"
       // A new key blanks the view at once, which a recycled row needs and a transition must avoid.
-      recyclingKey={transitionMs === 0 ? artwork.cacheKey : null}
-      transition={transitionMs * motionScale}
+      recyclingKey={hasTransition ? null : artwork.cacheKey}
+      transition={hasTransition ? TRANSITION_MS * motionScale : 0}
       blurRadius={props.isBlurred ? BLUR_RADIUS : 0}
       onError={() => service.discardArtworkUri(artwork, uri)}
       style={{ width, height }}

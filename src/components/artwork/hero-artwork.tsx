@@ -7,7 +7,6 @@ import { useTheme } from '@/theme/theme-provider';
 import { CoverImage, type CoverProps } from './cover-image';
 import { getEasedStops } from './eased-stops';
 
-const TRANSITION_MS = 400;
 const STATUS_BAR_SCRIM_OPACITY = 0.7;
 /** In status bar heights. The scrim is still near its full opacity behind the bar's icons. */
 const STATUS_BAR_SCRIM_SCALE = 3;
@@ -32,7 +31,7 @@ export function HeroArtwork({ fadeHeight, style, ...imageProps }: HeroArtworkPro
 
   return (
     <View aria-hidden style={[styles.hero, { width, height, backgroundColor }, style]}>
-      {width > 0 && <CoverImage transitionMs={TRANSITION_MS} {...imageProps} />}
+      {width > 0 && <CoverImage hasTransition {...imageProps} />}
       {/* In the page colour, against which the theme's status bar icons are readable. */}
       <VerticalGradient
         stops={getEasedStops(colors.background, STATUS_BAR_SCRIM_OPACITY, 0)}

@@ -1,0 +1,74 @@
+import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Artwork } from '@/components/artwork/artwork';
+import { ListRow } from '@/components/list-row';
+import { goHome } from '@/navigation/navigate';
+import { useLoadedTrack } from '@/playback/playback-provider';
+import { useElapsedSeconds } from '@/playback/use-elapsed-seconds';
+import { useTheme } from '@/theme/theme-provider';
+import { CORNERS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { PlayPauseButton } from './play-pause-button';
+import { getTrackCover } from './track-cover';
+import { TrackSkipButton } from './transport-row';
+import { useIsForeground } from './use-visibility';
+
+const PATHS_WITHOUT_MINI_PLAYER = ['/', '/pairing'];
+
+export function MiniPlayer() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const pathname = usePathname();
+  const track = useLoadedTrack();
+  if (!track || PATHS_WITHOUT_MINI_PLAYER.includes(pathname)) return null;
+  const title = track.title || t('common.untitled');
+
+  return (
+    <View role="region" aria-label={t('playback.miniPlayer')} style={styles.frame}>
+      <ListRow
+        label={t('playback.openNowPlaying', { title })}
+        title={title}
+        caption={track.artist || track.album}
+        leading={<Artwork {...getTrackCover(track)} size={TOUCH_TARGET_SIZE} hasTransition />}
+        trailing={
+          <View style={styles.buttons}>
+            <PlayPauseButton size={40} />
+            <TrackSkipButton direction="next" tone="plain" />
+          </View>
+        }
+        style={{ backgroundColor: colors.secondaryContainer }}
+        onPress={goHome}
+      />
+      {track.totalMs > 0 && <MiniProgress totalMs={track.totalMs} />}
+    </View>
+  );
+}
+
+function MiniProgress({ totalMs }: { totalMs: number }) {
+  const { colors } = useTheme();
+  const fraction = (useElapsedSeconds(useIsForeground()) * 1000) / totalMs;
+  // A transform, since a new width would cost a layout pass each second while a list scrolls.
+  const lineStyle = { backgroundColor: colors.primary, transform: [{ scaleX: fraction }] };
+  return <View style={[styles.progress, lineStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    margin: SPACING.sm,
+    marginTop: SPACING.xs,
+    borderRadius: CORNERS.container,
+    overflow: 'hidden',
+  },
+  buttons: { flexDirection: 'row', paddingRight: SPACING.xs },
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    transformOrigin: 'left',
+    pointerEvents: 'none',
+  },
+});

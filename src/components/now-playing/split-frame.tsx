@@ -1,0 +1,63 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Artwork } from '@/components/artwork/artwork';
+import { HeroArtwork } from '@/components/artwork/hero-artwork';
+import { useLayoutSize } from '@/components/use-layout-size';
+import { SPACING } from '@/theme/tokens';
+
+import { getSplitCoverSize, MAX_CONTROLS_WIDTH } from './now-playing-layout';
+import type { FrameProps } from './stacked-frame';
+import { TopBar } from './top-bar';
+import { getTrackCover } from './track-cover';
+
+export function SplitFrame({ track, layout, children }: FrameProps) {
+  const insets = useSafeAreaInsets();
+  const [{ width, height }, onLayout] = useLayoutSize();
+  const cover = getTrackCover(track);
+  const coverSize = getSplitCoverSize(width, height - insets.top);
+
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top }]} onLayout={onLayout}>
+      <HeroArtwork
+        {...cover}
+        isBlurred
+        width={width}
+        height={height}
+        fadeHeight={height}
+        style={styles.backdrop}
+      />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        {!layout.isCompact && <TopBar track={track} tone="tonal" />}
+        <View style={[styles.columns, !layout.isCompact && styles.regularColumns]}>
+          <View>
+            <Artwork {...cover} size={coverSize} hasTransition style={styles.cover} />
+            {layout.isCompact && (
+              <View style={StyleSheet.absoluteFill}>
+                <TopBar track={track} tone="overlay" />
+              </View>
+            )}
+          </View>
+          <View style={styles.controls}>{children}</View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // At this opacity, text keeps its contrast over a white or a black cover.
+  backdrop: { position: 'absolute', top: 0, opacity: 0.25 },
+  content: { flexGrow: 1 },
+  columns: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: SPACING.lg,
+  },
+  regularColumns: { gap: SPACING.xl, paddingLeft: 2 * SPACING.xl, paddingRight: SPACING.xl },
+  cover: { boxShadow: '0 12px 32px rgba(0, 0, 0, 0.22)' },
+  controls: { flex: 1, maxWidth: MAX_CONTROLS_WIDTH, paddingHorizontal: SPACING.xl },
+});
