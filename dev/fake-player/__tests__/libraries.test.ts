@@ -42,6 +42,13 @@ test('a list that was served before shows an added track', async () => {
   expect(readTexts((await get(target)).body, 'minm')).toEqual(['Just In']);
 });
 
+test('MonkeyTunes matches an artist in either artist field', async () => {
+  const { get } = await startSession({ profile: 'monkeytunes' });
+  const query = "('daap.songartist:Mabel%20Ashcombe','daap.songalbumartist:Mabel%20Ashcombe')";
+  const { body } = await get(`/databases/1/items?meta=dmap.itemname&query=${query}`);
+  expect(readTexts(body, 'minm')).toEqual(['Second Pot of Coffee']);
+});
+
 test.each(Object.keys(COVER_STYLES))('a %s cover is a PNG of the requested size', (style) => {
   const png = renderCover({ seed: 1, style }, 48);
   const scanlines = inflateSync(png.subarray(png.indexOf('IDAT') + 4));

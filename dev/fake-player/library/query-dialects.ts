@@ -77,6 +77,12 @@ function adaptToOwntone(root: QueryNode): QueryNode {
   throw new InvalidQueryError(`${sqlBytes} bytes of SQL overflow ${OWNTONE_SQL_BUFFER_BYTES}`);
 }
 
+/** Terms with the same criterion are alternatives. */
+function getDacpNetCriterion(term: QueryTerm): string {
+  if (getWildcardText(term) !== null) return 'search';
+  return term.field === 'daap.songalbumartist' ? 'daap.songartist' : term.field;
+}
+
 /** dacp-net collects the terms and ignores the operators between them. */
 function adaptToDacpNet(root: QueryNode): QueryNode {
   const hasLoneBracketedTerm = listNodes(root).some(
@@ -85,7 +91,7 @@ function adaptToDacpNet(root: QueryNode): QueryNode {
   if (hasLoneBracketedTerm) throw new InvalidQueryError('a lone term is bracketed');
 
   const terms = listTerms(root).filter((term) => !term.isNegated && !term.value.includes(':'));
-  const groups = groupBy(terms, (term) => (getWildcardText(term) === null ? term.field : 'search'));
+  const groups = groupBy(terms, getDacpNetCriterion);
   return {
     type: 'and',
     operands: Object.values(groups).map((operands) => ({ type: 'or', operands })),
