@@ -70,15 +70,23 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
   }
 
+  async function refetchChangedLibrary() {
+    const options = { cancelRefetch: false };
+    // Waits for the requests in flight, whose answers may predate the change.
+    await queryClient.refetchQueries({ fetchStatus: 'fetching' }, options);
+    // A refused request causes a login, which raises the revision: repeating it would loop.
+    await queryClient.invalidateQueries(
+      { predicate: ({ state }) => !hasErrorCode(state.error, 'sessionRefused') },
+      options,
+    );
+  }
+
   function handleSessionChange(current: SessionState, previous: SessionState) {
     if (current.serverId !== previous.serverId) {
       queryClient.clear();
       listPositions.clear();
     } else if (current.libraryRevision !== previous.libraryRevision) {
-      // A refused request causes a login, which raises the revision: repeating it would loop.
-      void queryClient.invalidateQueries({
-        predicate: ({ state }) => !hasErrorCode(state.error, 'sessionRefused'),
-      });
+      void refetchChangedLibrary();
     } else if (current.state === 'connected' && previous.state !== 'connected') {
       retryFailedQueries();
     }

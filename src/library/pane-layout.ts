@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { SPACING } from '@/theme/tokens';
 
 export const CELL_GAP = SPACING.sm;
-const MIN_CARD_WIDTH = 148;
+const MIN_CARD_WIDTH = 164;
 const MIN_LIST_PANE_WIDTH = 340;
 const MAX_LIST_PANE_WIDTH = 520;
 const LIST_PANE_FRACTION = 0.42;

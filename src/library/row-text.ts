@@ -73,7 +73,7 @@ function listItemFacts(t: TFunction, item: MediaItem, parentType?: CollectionTyp
   const runningTime = formatRunningTime(t, item.durationMs);
   if (kind === 'movie' || kind === 'rental') return [item.year, runningTime, playedState];
   const episode = kind === 'tvshow' && trackNumber && t('library.episode', { number: trackNumber });
-  return [!parentType && item.album, episode, runningTime, playedState];
+  return parentType ? [episode, runningTime, playedState] : [item.album, playedState];
 }
 
 /** `parentType` is the collection that lists the row, whose facts the caption does not repeat. */

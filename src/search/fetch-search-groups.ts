@@ -15,7 +15,7 @@ interface SearchRequest {
   onGroups(groups: GroupResult[]): void;
 }
 
-/** Requests the groups in order, songs first. After all have settled, it throws the first failure. */
+/** Requests the songs, then the other groups. After all have settled, throws the first failure. */
 export async function fetchSearchGroups(
   client: LibraryClient,
   { catalog, text, signal, onGroups }: SearchRequest,
@@ -33,7 +33,11 @@ export async function fetchSearchGroups(
     onGroups(compact(groups.map((candidate) => results.get(candidate))));
   }
 
-  const requests = groups.map(fetchGroup);
-  await Promise.allSettled(requests);
-  await Promise.all(requests);
+  // The player serves few lists at once, so the other groups would delay the songs.
+  const outcomes = [
+    ...(await Promise.allSettled([fetchGroup('songs')])),
+    ...(await Promise.allSettled(groups.filter((group) => group !== 'songs').map(fetchGroup))),
+  ];
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) throw failure.reason;
 }

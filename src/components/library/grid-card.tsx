@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ListRowProps } from '@/components/list-row';
 import { PressableContainer } from '@/components/pressable-container';
 import { ThemedText } from '@/components/themed-text';
-import { SPACING } from '@/theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 export const CARD_PADDING = 6;
+export const CARD_TEXT_HEIGHT = 58;
 
 export function getCardArtworkSize(cardWidth: number): number {
   return Math.floor(cardWidth - 2 * (CARD_PADDING + StyleSheet.hairlineWidth));
@@ -34,7 +35,7 @@ export function GridCard({
       {...containerProps}
     >
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !caption && styles.centered]}>
         <ThemedText variant="denseTitle" numberOfLines={titleLineCount}>
           {title}
         </ThemedText>
@@ -53,11 +54,11 @@ const styles = StyleSheet.create({
   content: { paddingTop: CARD_PADDING, paddingHorizontal: CARD_PADDING },
   texts: {
     flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: 58,
-    paddingVertical: SPACING.sm,
+    minHeight: CARD_TEXT_HEIGHT,
+    paddingVertical: 10,
     paddingLeft: CARD_PADDING,
-    paddingRight: SPACING.xl,
+    paddingRight: SPACING.xl + 2,
   },
-  trailing: { position: 'absolute', right: 0, bottom: 5 },
+  centered: { justifyContent: 'center' },
+  trailing: { position: 'absolute', right: 0, bottom: (CARD_TEXT_HEIGHT - TOUCH_TARGET_SIZE) / 2 },
 });

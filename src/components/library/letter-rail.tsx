@@ -94,8 +94,11 @@ export function LetterRail({ onSelect }: { onSelect(letter: string): void }) {
           onAccessibilityAction={(event) => stepLetter(event.nativeEvent.actionName)}
           onKeyDown={(event) => stepLetter(event.nativeEvent.key)}
           onLayout={onLayout}
-          style={[styles.rail, isDragging && { backgroundColor: colors.surfaceContainerHigh }]}
+          style={styles.rail}
         >
+          {isDragging && (
+            <View style={[styles.track, { backgroundColor: colors.secondaryContainer }]} />
+          )}
           {height > 0 && <RailLetters letterHeight={letterHeight} />}
           {isDragging && (
             <View style={[styles.bubble, bubbleStyle]}>
@@ -142,8 +145,8 @@ const styles = StyleSheet.create({
     flex: 1,
     width: LETTER_RAIL_WIDTH,
     maxHeight: MAX_LETTER_HEIGHT * INDEX_LETTERS.length,
-    borderRadius: CORNERS.full,
   },
+  track: { flex: 1, marginHorizontal: SPACING.xs, borderRadius: CORNERS.full },
   letter: {
     position: 'absolute',
     alignSelf: 'center',

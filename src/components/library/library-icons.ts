@@ -15,7 +15,7 @@ export const SECTION_ICONS: Record<LibrarySection, FilledIconName> = {
   albums: 'disc',
   genres: 'pricetags',
   composers: 'create',
-  playlists: 'albums',
+  playlists: 'list-circle',
   mixes: 'sparkles',
   radio: 'radio',
   movies: 'film',

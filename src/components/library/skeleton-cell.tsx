@@ -4,7 +4,7 @@ import { ROW_ARTWORK_SIZE } from '@/components/list-row';
 import { useTheme } from '@/theme/theme-provider';
 import { CORNERS, SPACING } from '@/theme/tokens';
 
-import { CARD_PADDING, getCardArtworkSize } from './grid-card';
+import { CARD_PADDING, CARD_TEXT_HEIGHT, getCardArtworkSize } from './grid-card';
 import type { RowBlock } from './list-blocks';
 
 /** Has the size of the row or card that replaces it. */
@@ -30,7 +30,12 @@ const styles = StyleSheet.create({
   card: { paddingTop: CARD_PADDING, paddingHorizontal: CARD_PADDING },
   artwork: { alignSelf: 'center', borderRadius: CORNERS.artwork },
   rowTexts: { flex: 1, gap: SPACING.sm },
-  cardTexts: { justifyContent: 'center', gap: SPACING.sm, height: 58, marginLeft: CARD_PADDING },
+  cardTexts: {
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    height: CARD_TEXT_HEIGHT,
+    marginLeft: CARD_PADDING,
+  },
   title: { width: '62%', height: 12, borderRadius: CORNERS.full },
   caption: { width: '38%', height: 10, borderRadius: CORNERS.full },
 });
