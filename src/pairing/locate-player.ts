@@ -56,9 +56,9 @@ async function probeCaller(options: LocateOptions) {
 export async function locatePlayer(options: LocateOptions): Promise<void> {
   const { servers, serverId, signal } = options;
   const discovered = await resolveService(servers.discovery, serverId, signal);
-  if (discovered) {
-    return servers.updateServer(serverId, (server) => applyDiscovery(server, discovered));
-  }
-  const responder = await probeCaller(options);
+  if (discovered) servers.updateServer(serverId, (server) => applyDiscovery(server, discovered));
+  // Before Android 14 a service resolves to a single address, which may be one that is unreachable.
+  const probe = discovered && (await servers.probePlayer(discovered));
+  const responder = probe?.type === 'answered' ? probe.responder : await probeCaller(options);
   if (responder) servers.updateServer(serverId, (server) => applyResponder(server, responder));
 }

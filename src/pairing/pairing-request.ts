@@ -26,7 +26,7 @@ export function parsePairingRequest(bytes: Uint8Array): ParsedPairingRequest {
 
   const query = new URLSearchParams(REQUEST_LINE.exec(text)?.[1] ?? '');
   const pairingCode = query.get('pairingcode') ?? '';
-  const serviceName = query.get('servicename') ?? '';
+  const serviceName = query.get('servicename')?.trim() ?? '';
   if (!PAIRING_CODE.test(pairingCode) || !SERVICE_NAME.test(serviceName)) {
     return { type: 'invalid' };
   }

@@ -15,6 +15,7 @@ it.each([
   ['no headers', `${REQUEST_LINE}\r\n\r\n`],
   ['bare line feeds', `${REQUEST_LINE}\n\n`],
   ['a lower-case code', REQUEST.replace(CODE, CODE.toLowerCase())],
+  ['a space before the service name', REQUEST.replace('AB12', '+AB12')],
   ['swapped parameters', `GET /pair?servicename=AB12&pairingcode=${CODE} HTTP/1.0\r\n\r\n`],
 ])('reads a request with %s', (_title, text) => {
   expect(parseText(text).request).toEqual({ pairingCode: CODE, serviceName: 'AB12' });
@@ -25,7 +26,7 @@ it.each([
   ['another method', REQUEST.replace('GET', 'POST')],
   ['a short code', REQUEST.replace(CODE, '690E')],
   ['no service name', REQUEST.replace('AB12', '')],
-  ['a control character in the service name', REQUEST.replace('AB12', 'AB%0A')],
+  ['a control character in the service name', REQUEST.replace('AB12', 'AB%0A12')],
   ['broken percent-encoding', REQUEST.replace('AB12', '%E0%A4%A')],
   ['a head over 8 KB', REQUEST.replace('Host', 'x'.repeat(MAX_REQUEST_BYTES))],
 ])('rejects a request with %s', (_title, text) => {

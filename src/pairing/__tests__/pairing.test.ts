@@ -72,6 +72,13 @@ describe('a player that mDNS does not resolve', () => {
   });
 });
 
+it('falls back to the caller’s host when the advertised address does not answer', async () => {
+  const { device, player, startPairing, waitForSession } = await startTestApp({ isPaired: false });
+  device.discovery.getServices('touch-able')[0].host = 'fe80::1';
+  await player.enterPairingCode(await startPairing());
+  await waitForSession({ state: 'connected' });
+});
+
 it('saves the player that sent the code, not the one whose address was typed', async () => {
   const { player, startPairing, startPlayer, waitForSession } = await startTestApp({
     isPaired: false,
