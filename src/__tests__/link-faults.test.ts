@@ -46,17 +46,18 @@ it('reads replies that arrive a byte at a time', async () => {
 });
 
 describe('a kept-alive connection that closes just as we write', () => {
+  const readServerInfo = ({ session }) => session.runOperation((client) => client.getServerInfo());
+
   it('costs a read nothing', async () => {
     const { player, services } = await startPlayingApp();
-    await services.session.refreshStatus();
+    await readServerInfo(services);
     player.faults.closeOnNextRequest('/server-info');
-    const serverInfo = await services.session.runOperation((client) => client.getServerInfo());
-    expect(serverInfo.libraryName).toBe(player.name);
+    expect((await readServerInfo(services)).libraryName).toBe(player.name);
   });
 
   it('fails a command without repeating it', async () => {
     const { player, services, skipToNext } = await startPlayingApp();
-    await services.session.refreshStatus();
+    await readServerInfo(services);
     player.faults.closeOnNextRequest('nextitem');
     await expect(skipToNext()).rejects.toMatchObject({ code: 'connectionLost' });
     await skipToNext();

@@ -44,7 +44,8 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
   }
 
   async function pollOnDemand(monitor: LinkMonitor) {
-    if (await waitForState(demand, needsPolling, monitor)) await monitor.runPolls();
+    if (await waitForState(demand, needsPolling, { signal: monitor.signal }))
+      await monitor.runPolls();
   }
 
   async function announceLink(monitor: LinkMonitor, { capabilities, status }: OpenedLink) {
@@ -61,10 +62,6 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
     });
     publisher.publishConnected(capabilities, status.nowPlaying);
     if (isOnTrial) void monitor.testLink();
-
-    // Subscribers answer the counters with operations. In the background without a hold, each of
-    // those would resume the session and raise the counters again.
-    if (await waitForState(demand, needsPolling, monitor)) publisher.publishCounters();
   }
 
   /** Resolves to the error that ended the link. */
@@ -116,16 +113,23 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
     stopBrowsing();
   }
 
+  async function abortWithoutDemand(activity: AbortController, signal: AbortSignal) {
+    // The next operation may have started by the time the wait resolves.
+    while (!signal.aborted && needsLink(demand.getState())) {
+      await waitForState(demand, (current) => !needsLink(current), { signal });
+    }
+    activity.abort();
+  }
+
   return {
     getMonitor: () => connectedMonitor,
     async run(signal) {
       while (!signal.aborted) {
-        if (!needsLink(demand.getState())) publisher.publishPhase('suspended');
         if (!(await waitForState(demand, needsLink, { signal }))) return;
         const activity = new AbortController();
-        const demandEnd = waitForState(demand, (current) => !needsLink(current), { signal });
-        void demandEnd.then(() => activity.abort());
+        void abortWithoutDemand(activity, signal);
         await keepConnected(activity.signal);
+        publisher.publishPhase('idle');
       }
     },
   };

@@ -1,9 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { subscribeToAbort } from '@/async/abort';
 import type { Capabilities } from '@/player/capabilities';
 import type { NowPlaying } from '@/player/now-playing';
 
+import { type Demand, needsPolling } from './session-demand';
 import type { SessionProblem } from './session-problem';
 import { type ConnectionPhase, describePhase, type SessionState } from './session-state';
 import type { SnapshotCache } from './snapshot-cache';
@@ -14,18 +16,17 @@ export interface SessionPublisher {
   getProblem(): SessionProblem | null;
   /** Keeps the shown problem when `problem` is omitted. */
   publishPhase(phase: ConnectionPhase, problem?: SessionProblem | null): void;
-  /** Leaves the counters to the next `publishCounters` or `publishStatus`. */
+  /** Raises the library revision for the next `publishConnected`. */
+  recordLogin(): void;
   publishConnected(capabilities: Capabilities, nowPlaying: NowPlaying): void;
   publishStatus(nowPlaying: NowPlaying, isRepeat: boolean): void;
-  /** Raises the library revision for the next `publishCounters` or `publishStatus`. */
-  recordLogin(): void;
   publishLibraryChange(): void;
-  publishCounters(): void;
 }
 
 export interface SessionPublisherOptions {
   serverId: string;
   store: StoreApi<SessionState>;
+  demand: StoreApi<Demand>;
   snapshots: SnapshotCache;
   signal: AbortSignal;
 }
@@ -36,56 +37,65 @@ function reuseIfEqual<Value>(previous: Value, next: Value): Value {
 }
 
 export function createSessionPublisher(options: SessionPublisherOptions): SessionPublisher {
-  const { serverId, store, snapshots, signal } = options;
+  const { serverId, store, demand, snapshots, signal } = options;
   let { statusCount, libraryRevision } = store.getState();
-  let currentPhase: ConnectionPhase = 'attempting';
+  let capabilities: Capabilities | null = null;
+  let currentPhase: ConnectionPhase = 'idle';
 
   function publishState(changes: Partial<SessionState>) {
     if (!signal.aborted) store.setState(changes);
-  }
-
-  function publishSnapshot(nowPlaying: NowPlaying, changes: Partial<SessionState>) {
-    if (signal.aborted) return;
-    const receivedAtMs = Date.now();
-    const { capabilities } = { ...store.getState(), ...changes };
-    if (capabilities) snapshots.setSnapshot(serverId, { capabilities, nowPlaying, receivedAtMs });
-    publishState({
-      ...changes,
-      receivedAtMs,
-      nowPlaying: reuseIfEqual(store.getState().nowPlaying, nowPlaying),
-    });
   }
 
   function getProblem() {
     return store.getState().problem;
   }
 
+  function describeConnection(problem: SessionProblem | null): Partial<SessionState> {
+    const description = describePhase(currentPhase, reuseIfEqual(getProblem(), problem));
+    // Subscribers answer a new connection with operations. If a background operation showed as one,
+    // each of those would open the link again, without end.
+    return needsPolling(demand.getState())
+      ? { ...description, statusCount, libraryRevision }
+      : { ...description, state: 'suspended' };
+  }
+
+  function recordStatus(nowPlaying: NowPlaying): Partial<SessionState> {
+    const receivedAtMs = Date.now();
+    if (capabilities && !signal.aborted) {
+      snapshots.setSnapshot(serverId, { capabilities, nowPlaying, receivedAtMs });
+    }
+    return { nowPlaying: reuseIfEqual(store.getState().nowPlaying, nowPlaying), receivedAtMs };
+  }
+
+  const unsubscribeFromDemand = demand.subscribe((current, previous) => {
+    if (needsPolling(current) !== needsPolling(previous))
+      publishState(describeConnection(getProblem()));
+  });
+  subscribeToAbort(signal, unsubscribeFromDemand);
+
   return {
     getProblem,
     getPhase: () => currentPhase,
     publishPhase(phase, problem = getProblem()) {
       currentPhase = phase;
-      publishState(describePhase(phase, reuseIfEqual(getProblem(), problem)));
-    },
-    publishConnected(capabilities, nowPlaying) {
-      currentPhase = 'connected';
-      statusCount += 1;
-      publishSnapshot(nowPlaying, {
-        ...describePhase('connected', null),
-        capabilities: reuseIfEqual(store.getState().capabilities, capabilities),
-      });
-    },
-    publishStatus(nowPlaying, isRepeat) {
-      if (!isRepeat) statusCount += 1;
-      publishSnapshot(nowPlaying, { statusCount, libraryRevision });
+      publishState(describeConnection(problem));
     },
     recordLogin() {
       libraryRevision += 1;
+    },
+    publishConnected(newCapabilities, nowPlaying) {
+      currentPhase = 'connected';
+      statusCount += 1;
+      capabilities = reuseIfEqual(store.getState().capabilities, newCapabilities);
+      publishState({ ...describeConnection(null), ...recordStatus(nowPlaying), capabilities });
+    },
+    publishStatus(nowPlaying, isRepeat) {
+      if (!isRepeat) statusCount += 1;
+      publishState({ ...recordStatus(nowPlaying), statusCount });
     },
     publishLibraryChange() {
       libraryRevision += 1;
       publishState({ libraryRevision });
     },
-    publishCounters: () => publishState({ statusCount, libraryRevision }),
   };
 }

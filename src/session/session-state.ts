@@ -8,7 +8,7 @@ export interface SessionState {
   /**
    * `disconnected`: no server is selected.
    * `connecting`: launch, wake-up or a short outage. Controls stay enabled and operations wait.
-   * `suspended`: in the background with no hold. An operation resumes the session.
+   * `suspended`: in the background with no hold. Nothing polls, but operations still run.
    */
   state: 'disconnected' | 'connecting' | 'connected' | 'error' | 'suspended';
   /** What to tell the user. It keeps its object identity while the same problem lasts. */
@@ -27,7 +27,7 @@ export interface SessionState {
   libraryRevision: number;
 }
 
-export type ConnectionPhase = 'attempting' | 'waiting' | 'connected' | 'suspended';
+export type ConnectionPhase = 'idle' | 'attempting' | 'waiting' | 'connected';
 
 /** Leaves out the counters, which never fall. */
 export const DISCONNECTED_STATE = {
@@ -47,7 +47,7 @@ export function describePhase(
 ): Pick<SessionState, 'state' | 'problem' | 'isRetrying' | 'areControlsEnabled'> {
   const unconnectedState = problem ? 'error' : 'connecting';
   return {
-    state: phase === 'connected' || phase === 'suspended' ? phase : unconnectedState,
+    state: phase === 'connected' ? phase : unconnectedState,
     problem,
     isRetrying: problem !== null && phase === 'attempting',
     areControlsEnabled: problem === null,

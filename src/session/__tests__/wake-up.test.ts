@@ -52,7 +52,7 @@ describe('in the background', () => {
     const app = await startSimulatedApp(options);
     app.device.lifecycle.setForeground(false);
     await app.waitForSession({ state: 'suspended' });
-    await advanceTime(100);
+    await advanceTime(5000);
     return app;
   }
 
@@ -87,6 +87,17 @@ describe('in the background', () => {
     expect([player.getPlayback().volume, player.getRequests('playstatusupdate').length]).toEqual([
       17, 1,
     ]);
+  });
+
+  it('runs operations that follow each other directly', async () => {
+    const { player, services } = await startSuspendedApp();
+    async function setVolumes() {
+      for (const volume of [15, 16, 17]) {
+        await services.session.runOperation((client) => client.setMasterVolume(volume));
+      }
+    }
+    await waitForPromise(setVolumes());
+    expect(player.getPlayback().volume).toBe(17);
   });
 
   it('is not kept awake by a subscriber that answers each status with an operation', async () => {
