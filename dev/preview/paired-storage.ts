@@ -1,8 +1,11 @@
 import noop from 'lodash/noop';
 
+import { createDacpClient } from '@/dacp/dacp-client';
+import { probeAddress } from '@/servers/probe-address';
 import { SETTINGS_TABLE } from '@/settings/settings';
 import type { SettingValues } from '@/settings/settings-schema';
 import { createRecordStorage } from '@/storage/record-storage';
+import { createNodeSockets } from '@dev/node/node-sockets';
 import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
 import { type SeededPairing, seedPairing } from '@dev/stand-ins/seed-pairing';
 
@@ -12,7 +15,11 @@ export async function createPairedStorage(
   settings: Partial<SettingValues> = {},
 ): Promise<Map<string, string>> {
   const storage = createMemoryStorage();
-  for (const player of players) await seedPairing(storage, player);
+  for (const player of players) {
+    const probe = await probeAddress(createDacpClient, createNodeSockets(), player.address);
+    const fingerprint = probe.type === 'answered' ? probe.responder.serverInfo : undefined;
+    await seedPairing(storage, { ...player, fingerprint });
+  }
   const settingsTable = createRecordStorage(storage, noop).openTable(SETTINGS_TABLE);
   for (const [key, value] of Object.entries(settings)) await settingsTable.writeRecord(key, value);
   return storage.entries;

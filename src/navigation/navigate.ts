@@ -4,7 +4,7 @@ import type { SocketAddress } from '@/device/sockets';
 
 /** Home is Now Playing, or Players while no server is selected. It is the root of the stack. */
 export function goHome(): void {
-  if (router.canDismiss()) router.dismissAll();
+  router.dismissTo('/');
 }
 
 /** Opens `href` directly above home, so that Back never walks through earlier sections. */
