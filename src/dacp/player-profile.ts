@@ -67,7 +67,9 @@ export interface LibraryProfile {
 export interface QueueProfile {
   /** The command that replaces the queue. */
   startCommand: 'queueEdit' | 'cue';
-  /** `cuePastEnd` is a `cue` whose index is past its tracks, which only appends them. */
+  /** The command that replaces it shuffled. A shuffled `cue` on Music draws from the whole library. */
+  shuffleCommand: 'queueEdit' | 'cue';
+  /** `cuePastEnd` is a `cue` of one track with an index past it, which only appends that track. */
   addCommand: 'queueEdit' | 'cueAdd' | 'cuePastEnd';
   /** What `playspec` starts. `media` is playlists, stations and every kind but songs. */
   playspecScope: 'none' | 'playlists' | 'stations' | 'media';

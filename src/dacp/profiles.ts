@@ -73,6 +73,7 @@ const ITUNES_10: PlayerProfile = {
   },
   queue: {
     startCommand: 'cue',
+    shuffleCommand: 'cue',
     addCommand: 'cueAdd',
     playspecScope: 'media',
     expandsTrackToAlbum: false,
@@ -103,6 +104,7 @@ const ITUNES_WITH_UP_NEXT = extendProfile(ITUNES_10, {
   library: { hasExtendedMediaKinds: true, artistListing: 'ids' },
   queue: {
     startCommand: 'queueEdit',
+    shuffleCommand: 'queueEdit',
     addCommand: 'queueEdit',
     queueFilters: ['album', 'artist', 'genre', 'composer'],
   },

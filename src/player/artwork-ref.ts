@@ -6,9 +6,9 @@ export interface LibraryArtworkSource {
   libraryId: number;
   id: string;
   /** Names the session in which `id` is valid. */
-  sessionStartedAtMs?: number;
+  sessionStartedAtMs: number;
   /** Locates the image in any later session. */
-  owner?: { type: LibraryArtworkType; persistentId: string } | null;
+  owner: { type: LibraryArtworkType; persistentId: string } | null;
 }
 
 /** Locates a cover. It is JSON-serializable and stays valid across sessions. */

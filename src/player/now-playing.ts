@@ -7,6 +7,8 @@ export type RepeatMode = 'off' | 'one' | 'all';
 /** One status snapshot. Text is empty and numbers are 0 where the player sent nothing. */
 export interface NowPlaying {
   playState: PlayState;
+  /** The player is playing, but its position has not started to advance. */
+  isBuffering?: boolean;
   /** Null when stopped, for a stream, and on players that send no id. */
   itemId: string | null;
   libraryId: number | null;
@@ -43,7 +45,8 @@ export function getTrackKey({ itemId, title, artist, album }: NowPlaying): strin
 }
 
 export function getElapsedMs(nowPlaying: NowPlaying, receivedAtMs: number, nowMs: number): number {
-  const advanceMs = nowPlaying.playState === 'playing' ? Math.max(0, nowMs - receivedAtMs) : 0;
+  const isAdvancing = nowPlaying.playState === 'playing' && !nowPlaying.isBuffering;
+  const advanceMs = isAdvancing ? Math.max(0, nowMs - receivedAtMs) : 0;
   const elapsedMs = nowPlaying.elapsedMs + advanceMs;
   return nowPlaying.totalMs > 0 ? Math.min(elapsedMs, nowPlaying.totalMs) : elapsedMs;
 }

@@ -30,8 +30,6 @@ export class BufferingMask {
     this.cancelWindow = undefined;
     if (!this.isMasking) return;
     this.isMasking = false;
-    // The position stood still while it was reported as advancing, which would look like a seek.
-    this.previous = undefined;
     this.onUnmasked();
   }
 
@@ -41,7 +39,12 @@ export class BufferingMask {
     this.closeWindow();
   }
 
-  correctPlayState(reported: NowPlaying): NowPlaying {
+  /** `isWatched` is true if a poll has been open since the previous status. */
+  correctPlayState(reported: NowPlaying, isWatched: boolean): NowPlaying {
+    // After an unwatched interval, an ordinary pause would look like a jump.
+    const intervalMs = Date.now() - (this.previous?.receivedAtMs ?? 0);
+    if (!isWatched && intervalMs > MIN_SEEK_DISTANCE_MS) this.previous = undefined;
+
     const isPaused = reported.playState === 'paused';
     if (isPaused && !this.cancelWindow && this.hasJumped(reported)) this.openWindow();
     const hasFinishedBuffering = this.isMasking && !isPaused;
@@ -49,7 +52,7 @@ export class BufferingMask {
     if (hasFinishedBuffering) this.closeWindow();
 
     const nowPlaying: NowPlaying = this.isMasking
-      ? { ...reported, playState: 'playing' }
+      ? { ...reported, playState: 'playing', isBuffering: true }
       : reported;
     this.previous = { nowPlaying, receivedAtMs: Date.now() };
     return nowPlaying;

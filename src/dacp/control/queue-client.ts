@@ -6,15 +6,12 @@ import type { ControlContext } from './control-context';
 import { buildMoveCommand, buildRemoveCommand, buildShuffleCommand } from './queue-commands';
 import { fetchQueue, getLoadedIndex, fetchQueueEntry, fetchQueueHistory } from './queue-listing';
 
-/** The section keys `main` and `subm` in ASCII: added tracks, and the source that follows them. */
-const ADDED_SECTION_MODE = '0x6D61696E';
-const SOURCE_SECTION_MODE = '0x7375626D';
+/** iTunes lists added tracks, and then the album or playlist that playback returns to. */
+const MAX_COMING_SECTIONS = 2;
 
 export function createQueueClient(context: ControlContext, cue: CueClient): QueueClient {
   const { requester, status, transport } = context;
   const getCapabilities = () => requester.profile.capabilities.queue;
-  const clearSection = (mode: string) =>
-    requester.sendCommand(`playqueue-edit?command=clear&mode=${mode}`);
   const playEntry = (position: number) =>
     transport.sendStartCommands(`playqueue-edit?command=playnow&index=${position}`);
 
@@ -33,6 +30,16 @@ export function createQueueClient(context: ControlContext, cue: CueClient): Queu
     const isQueueEmpty = await isStopped();
     await cue.playMedia({ target: { type: 'itemList', items: [item] }, mode: 'next' });
     await (isQueueEmpty ? transport.sendPlayCommand() : playEntry(1));
+  }
+
+  async function clearUpNext() {
+    for (let sectionCount = 0; sectionCount < MAX_COMING_SECTIONS; sectionCount++) {
+      const [section] = (await fetchQueue(context, 1)).sections;
+      if (!section && sectionCount > 0) return;
+      // `mode` is the section key in hex. A stopped OwnTone lists no section, even with a queue.
+      const mode = section?.key === 'subm' ? '0x7375626D' : '0x6D61696E';
+      await requester.sendCommand(`playqueue-edit?command=clear&mode=${mode}`);
+    }
   }
 
   /** These players can only empty the whole list, so the loaded track is started again. */
@@ -72,10 +79,7 @@ export function createQueueClient(context: ControlContext, cue: CueClient): Queu
 
     async clearQueue() {
       assertSupported(getCapabilities().canClear, 'clearing its queue');
-      if (getCapabilities().listing !== 'upNext') return clearPlayQueue();
-      await clearSection(ADDED_SECTION_MODE);
-      const { entries } = await fetchQueue(context, 1);
-      if (entries.length > 0) await clearSection(SOURCE_SECTION_MODE);
+      await (getCapabilities().listing === 'upNext' ? clearUpNext() : clearPlayQueue());
     },
   };
 }

@@ -38,7 +38,8 @@ export class StatusTracker {
 
   async getStatus(): Promise<StatusReading> {
     const { requester } = this;
-    return this.acceptReply(await requester.runWithRelogin(() => fetchStatusReply(requester)));
+    const reply = await requester.runWithRelogin(() => fetchStatusReply(requester));
+    return this.acceptReply(reply, this.poll !== undefined);
   }
 
   async getPlayState(): Promise<PlayState> {
@@ -46,14 +47,14 @@ export class StatusTracker {
   }
 
   async waitForStatus(revision: number): Promise<StatusReading> {
-    const reply = await this.requester.runWithRelogin(async () => {
+    const reading = await this.requester.runWithRelogin(async () => {
       // Rhythmbox would hold a poll for a revision of an earlier session forever.
       const isCurrent = !this.isInvalidated && revision === this.latest?.revision;
       const polledReply = isCurrent ? await this.waitForPoll(revision) : undefined;
       this.isInvalidated = false;
-      return polledReply ?? fetchStatusReply(this.requester);
+      if (polledReply) return this.acceptReply(polledReply, true);
+      return this.acceptReply(await fetchStatusReply(this.requester), this.poll !== undefined);
     });
-    const reading = this.acceptReply(reply);
     if (reading.nowPlaying.playState !== 'stopped' || this.pendingStarts.size === 0) return reading;
     await Promise.allSettled([...this.pendingStarts]);
     return this.getStatus();
@@ -105,14 +106,14 @@ export class StatusTracker {
     this.invalidateStatus();
   }
 
-  private acceptReply(reply: DmapNode): StatusReading {
+  private acceptReply(reply: DmapNode, isWatched: boolean): StatusReading {
     const { profile } = this.requester;
     const reading = readStatus(reply, profile);
     const { nowPlaying } = reading;
     if (this.loadedItem?.itemId === nowPlaying.itemId) nowPlaying.kind = this.loadedItem.kind;
     if (this.store.catalog.isKnownAsShared(nowPlaying.libraryId)) nowPlaying.canRate = false;
     if (profile.control.reportsBufferingAsPaused) {
-      reading.nowPlaying = this.buffering.correctPlayState(nowPlaying);
+      reading.nowPlaying = this.buffering.correctPlayState(nowPlaying, isWatched);
     }
     this.latest = reading;
     return reading;

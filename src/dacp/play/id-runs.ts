@@ -80,7 +80,6 @@ export async function buildIdScript(
   const select = (ids: string[]): Selection => ({
     clauses: [buildIdClause(ids)],
     sort,
-    trackCount: ids.length,
   });
   // iTunes puts additions ahead of the rest of what was started, so one track is started alone.
   const startId = isReplacement(mode) ? runs[0]?.shift() : undefined;

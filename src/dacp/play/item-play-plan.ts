@@ -3,7 +3,7 @@ import { resolveContainer } from '@/dacp/library/container-lists';
 import { fetchItem, URGENT } from '@/dacp/library/item-lookup';
 import { fetchListPage } from '@/dacp/library/list-pages';
 import type { LibraryScope, ListPlan } from '@/dacp/library/list-plans';
-import { getTotalCount, readItemId } from '@/dacp/library/list-request';
+import { readItemId } from '@/dacp/library/list-request';
 import { resolveList } from '@/dacp/library/resolve-list';
 import { buildEqualsTerm, encodeValue, FIELDS } from '@/dacp/query-language';
 import type { CollectionRef, ListQuery, MediaItem } from '@/player/library';
@@ -49,7 +49,7 @@ async function fetchIdsUpToRow({ scope: { store }, plan, index }: TappedRow, off
   const range = store.isPaged(plan) ? { offset, limit: index - offset + 1 } : undefined;
   const table = await store.fetchTable({ ...plan.request, meta: [FIELDS.id], range }, URGENT);
   const rows = range ? table : table.sliceRows(offset, index + 1);
-  return { itemIds: await rows.mapRows(readItemId), trackCount: getTotalCount(table) };
+  return rows.mapRows(readItemId);
 }
 
 async function buildPlaylistScript(tapped: TappedRow, playlist: CollectionRef) {
@@ -59,7 +59,7 @@ async function buildPlaylistScript(tapped: TappedRow, playlist: CollectionRef) {
   const entryId = item.containerItemId ?? item.id;
   // Where entries have no ids of their own, naming a repeated track starts its first occurrence.
   if (entryId === item.id && playlist.type === 'playlist') {
-    const { itemIds } = await fetchIdsUpToRow(tapped, 0);
+    const itemIds = await fetchIdsUpToRow(tapped, 0);
     if (itemIds.indexOf(Number(item.id)) !== index) return undefined;
   }
   const container = await resolveContainer(scope, playlist);
@@ -105,9 +105,9 @@ async function buildListScript(
     return buildQueueEditScript(scope.database, parameters, 'play');
   }
   if (!isPlayableByQuery(plan)) return undefined;
-  const { itemIds, trackCount } = await fetchIdsUpToRow(tapped, index);
+  const itemIds = await fetchIdsUpToRow(tapped, index);
   if (itemIds[0] !== Number(item.id)) return undefined;
-  return buildCueScript(scope, { clauses, sort, trackCount }, index);
+  return buildCueScript(scope, { clauses, sort }, index);
 }
 
 async function listFollowingItems(scope: LibraryScope, item: MediaItem, context: ListContext) {

@@ -1,5 +1,3 @@
-import random from 'lodash/random';
-
 import type { Container, Database } from '@/dacp/library/catalog';
 import type { LibraryScope } from '@/dacp/library/list-plans';
 import {
@@ -18,7 +16,6 @@ const QUEUE_EDIT_MODES: Record<PlayMode, number> = { append: 0, play: 1, shuffle
 export interface Selection {
   clauses: Clause[];
   sort?: string;
-  trackCount: number;
 }
 
 /** The commands that carry out one play request. */
@@ -64,32 +61,32 @@ export function buildPlayspecScript(
   return toScript(command, 'play');
 }
 
-/** `cue?command=play` crashes Rhythmbox without an index. */
 function buildCueCommand(
   { database }: LibraryScope,
   { clauses, sort }: Selection,
-  action: { command: 'add' } | { command: 'play'; index: number; 'clear-first'?: 1 },
+  action: PathParameters,
 ): string {
   const parameterOrder = { command: '', query: formatQuery(clauses), index: '', sort };
   return formatPath('cue', { ...parameterOrder, ...action, ...getSourceParameter(database) });
 }
 
-/** Replaces the queue. Rhythmbox ignores `clear-first`, and Music needs the separate clear too. */
+/**
+ * Replaces the queue. Rhythmbox ignores `clear-first`, and Music needs the separate clear too. A
+ * shuffled start would crash Rhythmbox for lack of an index, but it is only ever cued by id.
+ */
 export function buildCueScript(
   scope: LibraryScope,
   selection: Selection,
-  index: number,
+  startIndex: number | 'shuffled',
 ): PlayScript {
+  const start = startIndex === 'shuffled' ? { 'dacp.shufflestate': 1 } : { index: startIndex };
   const playCommand = buildCueCommand(scope, selection, {
     command: 'play',
-    index,
+    ...start,
     'clear-first': 1,
   });
-  return {
-    startCommands: ['cue?command=clear', playCommand],
-    addCommands: [],
-    needsShuffleOff: true,
-  };
+  const startCommands = ['cue?command=clear', playCommand];
+  return { startCommands, addCommands: [], needsShuffleOff: startIndex !== 'shuffled' };
 }
 
 export function buildSelectionScript(
@@ -97,20 +94,23 @@ export function buildSelectionScript(
   selection: Selection,
   mode: PlayMode,
 ): PlayScript {
-  const { startCommand, addCommand } = scope.store.requester.profile.queue;
-  const { clauses, sort, trackCount } = selection;
-  switch (isReplacement(mode) ? startCommand : addCommand) {
+  const { startCommand, shuffleCommand, addCommand } = scope.store.requester.profile.queue;
+  const commands = {
+    play: startCommand,
+    shuffle: shuffleCommand,
+    next: addCommand,
+    append: addCommand,
+  };
+  const { clauses, sort } = selection;
+  switch (commands[mode]) {
     case 'queueEdit':
       return buildQueueEditScript(scope.database, { query: formatQuery(clauses), sort }, mode);
     case 'cue':
-      return buildCueScript(scope, selection, mode === 'shuffle' ? random(trackCount - 1) : 0);
+      return buildCueScript(scope, selection, mode === 'shuffle' ? 'shuffled' : 0);
     case 'cueAdd':
       return toScript(buildCueCommand(scope, selection, { command: 'add' }), mode);
     case 'cuePastEnd':
-      return toScript(
-        buildCueCommand(scope, selection, { command: 'play', index: trackCount }),
-        mode,
-      );
+      return toScript(buildCueCommand(scope, selection, { command: 'play', index: 1 }), mode);
   }
 }
 

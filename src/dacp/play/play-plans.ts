@@ -5,7 +5,7 @@ import { planCollectionItems } from '@/dacp/library/collection-plans';
 import { resolveContainer } from '@/dacp/library/container-lists';
 import { URGENT } from '@/dacp/library/item-lookup';
 import { type LibraryScope, type ListPlan, planItems } from '@/dacp/library/list-plans';
-import { getTotalCount, readItemId } from '@/dacp/library/list-request';
+import { readItemId } from '@/dacp/library/list-request';
 import {
   buildEqualsTerm,
   buildNotEqualsTerm,
@@ -139,7 +139,7 @@ async function planByQuery(scope: LibraryScope, plan: ListPlan<MediaItem>, mode:
     // A stream never ends, so the songs after it would never play.
     clauses.push([buildNotEqualsTerm(FIELDS.dataKind, STREAM_DATA_KIND)]);
   }
-  const selection = { clauses, sort: plan.request.sort, trackCount: getTotalCount(table) };
+  const selection = { clauses, sort: plan.request.sort };
   return { script: buildSelectionScript(scope, selection, mode) };
 }
 
