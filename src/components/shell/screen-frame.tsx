@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { ConnectionPrompts } from '@/components/connection/connection-prompts';
 import { KeepScreenOn } from '@/components/keep-screen-on';
+import { MiniPlayer } from '@/components/now-playing/mini-player';
 import { Snackbar } from '@/components/snackbar';
 import { useSetting } from '@/settings/settings-provider';
 
@@ -20,6 +21,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
         <Snackbar />
       </View>
       <ConnectionBanner />
+      <MiniPlayer />
       <ConnectionPrompts />
       {keepAwake && <KeepScreenOn />}
     </View>
