@@ -94,6 +94,13 @@ describe('queue', () => {
     expect(player.getQueueTitles().indexOf('Extra')).toBe(3);
   });
 
+  test('a row that OwnTone moves past the end is not at its listed position', async () => {
+    const { player, editQueue } = await startAlbum('owntone');
+    await editQueue("move&edit-params='edit-param.move-pair:1,8'");
+    await editQueue('remove&items=7');
+    expect(player.getQueueTitles()).toEqual([...'CDEFGHB']);
+  });
+
   test('a stopped OwnTone refuses Play Next', async () => {
     const { player, editQueue } = await startAlbum('owntone');
     player.stopPlayback();

@@ -42,10 +42,19 @@ export function createPlayQueue(random: Random, emitChange: (kind: ChangeKind) =
   const orders = { sequential: [] as QueueEntry[], shuffled: [] as QueueEntry[] };
   let activeOrder: keyof typeof orders = 'sequential';
   let current: QueueEntry | null = null;
+  /** `size` positions before `nextEntry` that address nothing. */
+  let gap: { nextEntry: QueueEntry; size: number } | null = null;
 
   const getEntries = () => orders[activeOrder];
   const findCurrentIndex = (order: QueueEntry[]) => (current ? order.indexOf(current) : -1);
-  const getEntryAt = (position: number) => getEntries()[findCurrentIndex(getEntries()) + position];
+
+  function getEntryAt(position: number): QueueEntry | undefined {
+    const entries = getEntries();
+    const index = findCurrentIndex(entries) + position;
+    const gapIndex = gap ? entries.indexOf(gap.nextEntry) : -1;
+    if (!gap || gapIndex < 0 || index < gapIndex) return entries[index];
+    return index < gapIndex + gap.size ? undefined : entries[index - gap.size];
+  }
 
   function updateOrders(update: (order: QueueEntry[]) => QueueEntry[]) {
     orders.sequential = update(orders.sequential);
@@ -112,13 +121,20 @@ export function createPlayQueue(random: Random, emitChange: (kind: ChangeKind) =
     removeWhere: (shouldRemove: (entry: QueueEntry) => boolean) =>
       updateOrders((order) => order.filter((entry) => !shouldRemove(entry))),
 
-    /** Both positions are counted before the move. Only the active order changes. */
-    move(fromPosition: number, afterPosition: number) {
+    /**
+     * Both positions are counted before the move. Only the active order changes. With `leavesGap`,
+     * an entry that is moved past the end keeps that position.
+     */
+    move(fromPosition: number, afterPosition: number, { leavesGap = false } = {}) {
       const entry = getEntryAt(fromPosition);
       if (!entry) return;
       const position = afterPosition < fromPosition ? afterPosition + 1 : afterPosition;
       entry.isUserAdded = position <= countUserAdded();
-      moveToIndex(entry, findCurrentIndex(getEntries()) + position);
+      const index = findCurrentIndex(getEntries()) + position;
+      const gapSize = index - (getEntries().length - 1);
+      if (leavesGap && gapSize > 0) gap = { nextEntry: entry, size: gapSize };
+      else if (gap?.nextEntry === entry) gap = null;
+      moveToIndex(entry, index);
     },
   };
 }

@@ -94,7 +94,10 @@ const moveEntry: RouteHandler = (state, { params }) => {
   if (profile.family !== 'owntone' && (Number(fromPosition) < 1 || Number(afterPosition) < 0)) {
     throw new ProtocolViolation('Only OwnTone is known to move entries outside Up Next');
   }
-  if (acceptsPositions(state)) queue.move(Number(fromPosition), Number(afterPosition));
+  if (acceptsPositions(state)) {
+    const leavesGap = profile.family === 'owntone';
+    queue.move(Number(fromPosition), Number(afterPosition), { leavesGap });
+  }
   return NO_CONTENT;
 };
 
