@@ -2,12 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceNotice } from '@/device/glance/foreground-service';
 import type { MediaSessionContent } from '@/device/glance/media-session';
-import type { PermissionStatus } from '@/device/glance/permission';
 import type { CallState } from '@/device/glance/phone-calls';
 import type { NotificationContent } from '@/device/glance/playback-notification';
 import type { WidgetContent } from '@/device/glance/widgets';
 
-export type PermissionName = 'notificationPermission' | 'phonePermission';
+export type PermissionName = 'hasNotificationPermission' | 'hasPhonePermission';
 
 /** What the phone shows and holds. It is JSON-serializable. */
 export interface SimulatedGlanceState {
@@ -23,10 +22,10 @@ export interface SimulatedGlanceState {
   phoneVolume: number;
   isCapturingVolumeKeys: boolean;
   callState: CallState;
-  notificationPermission: PermissionStatus;
-  phonePermission: PermissionStatus;
-  /** How the user answers a permission prompt. */
-  promptAnswer: PermissionStatus;
+  hasNotificationPermission: boolean;
+  hasPhonePermission: boolean;
+  /** Whether the user refuses permission prompts. */
+  refusesPrompts: boolean;
   promptCount: number;
   /** Whether the system refuses a foreground service that is started from the background. */
   refusesBackgroundStart: boolean;
@@ -46,9 +45,9 @@ export function createSimulatedGlanceStore(): SimulatedGlanceStore {
     phoneVolume: 7,
     isCapturingVolumeKeys: false,
     callState: 'idle',
-    notificationPermission: 'denied',
-    phonePermission: 'denied',
-    promptAnswer: 'granted',
+    hasNotificationPermission: false,
+    hasPhonePermission: false,
+    refusesPrompts: false,
     promptCount: 0,
     refusesBackgroundStart: true,
   }));

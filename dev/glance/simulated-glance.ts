@@ -73,9 +73,9 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
 
   const android: AndroidGlanceDevice = {
     notification: {
-      permission: createSimulatedPermission(store, 'notificationPermission', isForeground),
+      permission: createSimulatedPermission(store, 'hasNotificationPermission', isForeground),
       async show(notification) {
-        if (getState().notificationPermission === 'granted') setState({ notification });
+        if (getState().hasNotificationPermission) setState({ notification });
       },
       hide: async () => setState({ notification: null }),
       setCommandHandler: (handler) => void (handlers.notification = handler),
@@ -99,13 +99,14 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
       stop: async () => setState({ foregroundService: null }),
     },
     widgets: {
+      hasPlacedWidget: async () => getState().hasWidget,
       async render(widget) {
         if (getState().hasWidget) setState({ widget });
       },
       setCommandHandler: (handler) => void (handlers.widget = handler),
     },
     phoneCalls: {
-      permission: createSimulatedPermission(store, 'phonePermission', isForeground),
+      permission: createSimulatedPermission(store, 'hasPhonePermission', isForeground),
       subscribe(listener) {
         handlers.callState = listener;
         return () => void (handlers.callState = undefined);
@@ -123,7 +124,7 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
       setState({ callState });
       // Android withholds broadcasts from a cached process.
       const isRunning = isForeground() || getState().foregroundService !== null;
-      if (isRunning && getState().phonePermission === 'granted') handlers.callState?.(callState);
+      if (isRunning && getState().hasPhonePermission) handlers.callState?.(callState);
     },
     async pressNotificationButton(action) {
       assertButtonShown(getState().notification?.buttons, action);
@@ -142,7 +143,7 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
     takeAudioFocus: () => setState({ hasAudioFocus: false }),
     async addWidget() {
       setState({ hasWidget: true, widget: null });
-      await getHandler('widget')({ type: 'redraw' });
+      await getHandler('widget')({ type: 'refresh' });
     },
     async pressWidgetButton(action) {
       const { widget } = getState();

@@ -8,13 +8,12 @@ export function createSimulatedPermission(
   isForeground: () => boolean,
 ): Permission {
   return {
-    isGranted: async () => store.getState()[name] === 'granted',
+    isGranted: async () => store.getState()[name],
     async request() {
-      if (!isForeground()) throw new Error(`${name} was requested with no activity`);
-      const { promptAnswer, promptCount, [name]: status } = store.getState();
-      if (status !== 'denied') return status;
-      store.setState({ [name]: promptAnswer, promptCount: promptCount + 1 });
-      return promptAnswer;
+      if (!isForeground()) throw new Error('A permission was requested with no activity');
+      const { refusesPrompts, promptCount, [name]: isGranted } = store.getState();
+      if (!isGranted) store.setState({ [name]: !refusesPrompts, promptCount: promptCount + 1 });
+      return store.getState()[name];
     },
   };
 }

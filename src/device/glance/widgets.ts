@@ -24,14 +24,12 @@ export interface MessageWidgetContent extends CommonWidgetContent {
 
 export type WidgetContent = TrackWidgetContent | MessageWidgetContent;
 
-export type WidgetCommand =
-  | TransportCommand
-  | { type: 'refresh' }
-  /** A widget was added or resized, or is due for its periodic update. */
-  | { type: 'redraw' };
+/** `refresh` also arrives when a widget is added, resized, removed or due for its periodic update. */
+export type WidgetCommand = TransportCommand | { type: 'refresh' };
 
 /** Home-screen and lock-screen widgets. Their last image outlives the process. */
 export interface Widgets {
+  hasPlacedWidget(): Promise<boolean>;
   /** Redraws every placed widget. */
   render(content: WidgetContent): Promise<void>;
   setCommandHandler(handler: CommandHandler<WidgetCommand>): void;

@@ -13,11 +13,7 @@ const ACTION_TASK = 'DivanNotificationAction';
 
 const permission: Permission = {
   isGranted: async () => (await Notifications.getPermissionsAsync()).granted,
-  async request() {
-    const { granted, canAskAgain } = await Notifications.requestPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'denied' : 'blocked';
-  },
+  request: async () => (await Notifications.requestPermissionsAsync()).granted,
 };
 
 interface NotificationOptions {

@@ -18,10 +18,7 @@ export function createAndroidPhoneCalls(): PhoneCalls {
   return {
     permission: {
       isGranted: () => PermissionsAndroid.check(READ_PHONE_STATE),
-      async request() {
-        const result = await PermissionsAndroid.request(READ_PHONE_STATE);
-        return result === 'never_ask_again' ? 'blocked' : result;
-      },
+      request: async () => (await PermissionsAndroid.request(READ_PHONE_STATE)) === 'granted',
     },
     subscribe(listener) {
       const subscription = nativeModule.addListener('onStateChange', ({ state }) =>

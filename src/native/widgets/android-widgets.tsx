@@ -1,15 +1,15 @@
 'use no memo';
 
 import {
+  getWidgetInfo,
   registerWidgetTaskHandler,
   requestWidgetUpdate,
   type WidgetInfo,
   type WidgetRepresentation,
-  type WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
 
 import { parseTransportAction } from '@/device/glance/transport-action';
-import type { WidgetCommand, WidgetContent, Widgets } from '@/device/glance/widgets';
+import type { WidgetContent, Widgets } from '@/device/glance/widgets';
 import { getPalettes } from '@/theme/palette';
 
 import { BarWidget } from './bar-widget';
@@ -18,12 +18,6 @@ import { LargeWidget } from './large-widget';
 import { WIDGET_NAMES, type WidgetName } from './widget-names';
 
 const LAYOUTS = { BarWidget, CoverWidget, LargeWidget };
-
-function toCommand({ widgetAction, clickAction }: WidgetTaskHandlerProps): WidgetCommand | null {
-  if (widgetAction === 'WIDGET_DELETED') return null;
-  if (widgetAction !== 'WIDGET_CLICK') return { type: 'redraw' };
-  return { type: parseTransportAction(clickAction) ?? 'refresh' };
-}
 
 /** A tap outside a widget's buttons opens `tapUrl`. */
 export function createAndroidWidgets(tapUrl: string): Widgets {
@@ -48,6 +42,10 @@ export function createAndroidWidgets(tapUrl: string): Widgets {
   }
 
   return {
+    async hasPlacedWidget() {
+      const widgetsByName = await Promise.all(WIDGET_NAMES.map((name) => getWidgetInfo(name)));
+      return widgetsByName.flat().length > 0;
+    },
     async render(content) {
       for (const widgetName of WIDGET_NAMES) {
         await requestWidgetUpdate({
@@ -57,10 +55,9 @@ export function createAndroidWidgets(tapUrl: string): Widgets {
       }
     },
     setCommandHandler(handler) {
-      registerWidgetTaskHandler(async (task) => {
-        const command = toCommand(task);
-        if (command) await handler(command);
-      });
+      registerWidgetTaskHandler(({ clickAction }) =>
+        handler({ type: parseTransportAction(clickAction) ?? 'refresh' }),
+      );
     },
   };
 }

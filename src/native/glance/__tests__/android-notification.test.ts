@@ -78,11 +78,7 @@ test('opens Now Playing on a tap', async () => {
   expect(openURL).toHaveBeenCalledWith('divan://now-playing');
 });
 
-test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'denied'],
-  [{ granted: false, canAskAgain: false }, 'blocked'],
-])('maps the permission response %j to %s', async (response, expected) => {
-  Notifications.requestPermissionsAsync.mockResolvedValue(response);
-  expect(await createNotification().notification.permission.request()).toBe(expected);
+test.each([true, false])('resolves a permission request to %p', async (granted) => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted, canAskAgain: true });
+  expect(await createNotification().notification.permission.request()).toBe(granted);
 });

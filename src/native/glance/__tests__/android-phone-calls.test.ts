@@ -15,9 +15,9 @@ test('translates the states of the phone state broadcast', () => {
 });
 
 test.each([
-  ['granted', 'granted'],
-  ['denied', 'denied'],
-  ['never_ask_again', 'blocked'],
+  ['granted', true],
+  ['denied', false],
+  ['never_ask_again', false],
 ])('maps the permission result %s to %s', async (result, expected) => {
   const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(result);
   expect(await createAndroidPhoneCalls().permission.request()).toBe(expected);

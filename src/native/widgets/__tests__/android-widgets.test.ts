@@ -48,6 +48,11 @@ describe.each(WIDGET_NAMES)('%s', (name) => {
     expect(collectProp(light, 'image')).toEqual([{ uri: 'file:///cache/cover' }]);
   });
 
+  test('counts as a placed widget', async () => {
+    await renderWidget(name, TRACK);
+    expect(await createAndroidWidgets('divan://now-playing').hasPlacedWidget()).toBe(true);
+  });
+
   test('opens Now Playing on a tap', async () => {
     const { light } = await renderWidget(name, TRACK);
     expect(light.props).toMatchObject({
@@ -80,16 +85,16 @@ test('draws only the dark variant under the dark theme', async () => {
 });
 
 test.each([
-  [{ widgetAction: 'WIDGET_CLICK', clickAction: 'next' }, [{ type: 'next' }]],
-  [{ widgetAction: 'WIDGET_CLICK', clickAction: 'refresh' }, [{ type: 'refresh' }]],
-  [{ widgetAction: 'WIDGET_ADDED' }, [{ type: 'redraw' }]],
-  [{ widgetAction: 'WIDGET_RESIZED' }, [{ type: 'redraw' }]],
-  [{ widgetAction: 'WIDGET_DELETED' }, []],
-])('maps the task %j to the commands %j', async (task, expectedCommands) => {
+  [{ widgetAction: 'WIDGET_CLICK', clickAction: 'next' }, 'next'],
+  [{ widgetAction: 'WIDGET_CLICK', clickAction: 'refresh' }, 'refresh'],
+  [{ widgetAction: 'WIDGET_ADDED' }, 'refresh'],
+  [{ widgetAction: 'WIDGET_RESIZED' }, 'refresh'],
+  [{ widgetAction: 'WIDGET_DELETED' }, 'refresh'],
+])('maps the task %j to the command %s', async (task, type) => {
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   const handler = jest.fn();
   createAndroidWidgets('divan://now-playing').setCommandHandler(handler);
   const [, getTask] = registerTask.mock.lastCall;
   await getTask()(task);
-  expect(handler.mock.calls.flat()).toEqual(expectedCommands);
+  expect(handler.mock.calls).toEqual([[{ type }]]);
 });
