@@ -11,8 +11,8 @@ export const VIEW_MODES = ['list', 'grid'] as const;
 const settingsSchema = v.object({
   theme: v.fallback(v.picklist(THEME_PREFERENCES), 'system'),
   language: v.fallback(v.picklist(LANGUAGE_PREFERENCES), 'system'),
-  /** Null until the user chooses; the default depends on the OS version. */
-  lockControls: v.fallback(v.nullable(v.boolean()), null),
+  notification: v.fallback(v.boolean(), true),
+  lockControls: v.fallback(v.boolean(), true),
   pauseOnCall: v.fallback(v.boolean(), false),
   keepAwake: v.fallback(v.boolean(), false),
   volumeKeys: v.fallback(v.boolean(), true),
