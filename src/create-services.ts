@@ -2,6 +2,7 @@ import { createArtwork, type ArtworkService } from '@/artwork/artwork';
 import { createDacpClient } from '@/dacp/dacp-client';
 import type { Device } from '@/device/device';
 import { createDiagnostics, type Diagnostics } from '@/diagnostics/diagnostics';
+import { createGlance, type Glance } from '@/glance/glance';
 import { i18n } from '@/i18n/i18n';
 import { createLibraryBrowser, type LibraryBrowser } from '@/library/library-browser';
 import { createNotices, type Notices } from '@/notices/notices';
@@ -34,6 +35,7 @@ export interface Services {
   sleepCountdown: SleepCountdown;
   search: Search;
   queue: Queue;
+  glance: Glance;
   /** Resolves once storage is loaded and the last server is selected. Never rejects. */
   ready: Promise<void>;
   /** Closes every socket, timer and listener. */
@@ -88,7 +90,7 @@ export function createServices(device: Device): Services {
     await session.restoreSession();
   }
 
-  return {
+  const subjects = {
     device,
     records,
     notices,
@@ -105,9 +107,16 @@ export function createServices(device: Device): Services {
     search,
     queue,
     ready: loadServices(),
+  };
+  const glance = createGlance(subjects);
+
+  return {
+    ...subjects,
+    glance,
     dispose() {
       unsubscribeFromLifecycle();
       stopLanguageSync();
+      glance.dispose();
       queue.dispose();
       search.dispose();
       sleepCountdown.dispose();

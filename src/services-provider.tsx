@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { ArtworkProvider } from '@/artwork/artwork-provider';
 import { DeviceProvider } from '@/device/device-provider';
 import { DiagnosticsProvider } from '@/diagnostics/diagnostics-provider';
+import { GlanceProvider } from '@/glance/glance-provider';
 import { i18n } from '@/i18n/i18n';
 import { LibraryBrowserProvider } from '@/library/library-browser-provider';
 import { NoticesProvider } from '@/notices/notices-provider';
@@ -41,6 +42,7 @@ export function ServicesProvider({
     bindProvider(SleepCountdownProvider, services.sleepCountdown),
     bindProvider(SearchProvider, services.search),
     bindProvider(QueueProvider, services.queue),
+    bindProvider(GlanceProvider, services.glance),
   ];
   return (
     <I18nextProvider i18n={i18n}>

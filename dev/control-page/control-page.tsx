@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { GlancePanel } from '@dev/glance/glance-panel';
 import type { Preview } from '@dev/preview/preview-device';
 import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
@@ -43,6 +44,7 @@ function ControlPage() {
         </section>
         {preview && <PhonePanel preview={preview} onRestart={restartApp} />}
         <PlayersPanel />
+        {preview && <GlancePanel glance={preview.device.glance} />}
       </main>
     </>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { ConnectionPrompts } from '@/components/connection/connection-prompts';
+import { GlanceOverlays } from '@/components/glance/glance-overlays';
 import { KeepScreenOn } from '@/components/keep-screen-on';
 import { MiniPlayer } from '@/components/now-playing/mini-player';
 import { Snackbar } from '@/components/snackbar';
@@ -23,6 +24,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
       <ConnectionBanner />
       <MiniPlayer />
       <ConnectionPrompts />
+      <GlanceOverlays />
       {keepAwake && <KeepScreenOn />}
     </View>
   );

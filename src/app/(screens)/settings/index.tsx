@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { GlanceSettings } from '@/components/glance/glance-settings';
 import { Group } from '@/components/group';
 import { GroupItem } from '@/components/group-item';
 import { ScrollPage } from '@/components/scroll-page';
@@ -12,6 +13,7 @@ export default function SettingsRoute() {
   return (
     <ScrollPage title={t('settings.title')} navigation="menu">
       <AppearanceSettings />
+      <GlanceSettings />
       <BehaviorSettings />
       <Group>
         <GroupItem
