@@ -24,7 +24,7 @@ const OWNER_FIELDS = { item: FIELDS.persistentId, album: FIELDS.albumId, artist:
 type ArtworkLocation = Pick<LibraryArtworkSource, 'type' | 'libraryId' | 'id'>;
 
 /** Goes by the bytes: players mislabel images, and say "no cover" with 204, 404 or 500. */
-export function readImage({ status, body }: HttpResponse): EncodedImage | null {
+function readImage({ status, body }: HttpResponse): EncodedImage | null {
   const startsWith = (signature: number[]) =>
     status === 200 && signature.every((byte, index) => body[index] === byte);
   if (startsWith(PNG_SIGNATURE)) return { mimeType: 'image/png', bytes: body };

@@ -1,6 +1,9 @@
 import type { CollectionRef, ListQuery, MediaItem, SearchQuery } from './library';
 
-/** `play` and `shuffle` replace the queue. `next` and `append` add to it and keep the play state. */
+/**
+ * `play` and `shuffle` replace the queue, and `play` turns shuffle off unless its target is an item.
+ * `next` and `append` add to the queue and keep the play state.
+ */
 export type PlayMode = 'play' | 'shuffle' | 'next' | 'append';
 
 /** The list that a row was tapped in. */

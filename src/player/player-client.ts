@@ -48,7 +48,10 @@ export interface ConnectionClient {
 export interface StatusClient {
   /** Answers immediately. */
   getStatus(): Promise<PlayerStatus>;
-  /** Long-polls until the status differs from `revision`, renewing the request within 60 s. */
+  /**
+   * Long-polls until the status changes, renewing the request within 60 s. The result keeps
+   * `revision` when only the client's correction of the status has changed.
+   */
   waitForStatus(revision: number): Promise<PlayerStatus>;
 }
 
@@ -119,7 +122,7 @@ export interface LibraryClient {
   /** The index of the first row at or after `letter` (`A` to `Z`, or `#`) in a list by name. */
   findLetterIndex(query: ListQuery, letter: string, signal?: AbortSignal): Promise<number>;
   getRelatedCollections(track: MediaItem | NowPlaying): Promise<RelatedCollections>;
-  /** Long-polls until the library changes. The client has dropped its cached lists by then. */
+  /** Long-polls until the library or the session changes. The cached lists are dropped by then. */
   waitForLibraryChange(): Promise<void>;
   /** Drops the cached lists, for players that do not announce changes. */
   clearLibraryCache(): void;

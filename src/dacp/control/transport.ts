@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 
 import { assertSupported } from '@/dacp/connection/exchange';
 import type { Requester } from '@/dacp/connection/requester';
+import type { NowPlaying } from '@/player/now-playing';
 import { hasErrorCode } from '@/player/player-error';
 
 import type { StatusTracker } from './status-tracker';
@@ -10,6 +11,7 @@ import type { StatusTracker } from './status-tracker';
 const SEEK_CHECK_INTERVAL_MS = 250;
 const MAX_SEEK_CHECKS = 6;
 const SEEK_TOLERANCE_MS = 1500;
+const MAX_DRIFT_MS = 1000;
 
 /** The commands that change the play state or the position. */
 export class Transport {
@@ -117,6 +119,17 @@ export class Transport {
       const isPlaying = latestIntent === capturedIntent ? wasPlaying : latestIntent.isPlaying;
       if (!isPlaying && this.requester.profile.control.startsPlaybackOnEdit) await this.sendPause();
     };
+  }
+
+  /** Each start and pause rewinds OwnTone by one audio frame, which adds up over many edits. */
+  async restorePausedPosition(before: NowPlaying): Promise<void> {
+    const { startsPlaybackOnEdit } = this.requester.profile.control;
+    if (!startsPlaybackOnEdit || before.playState !== 'paused') return;
+    const after = (await this.status.getStatus()).nowPlaying;
+    const isStillPaused = after.playState === 'paused' && after.itemId === before.itemId;
+    if (isStillPaused && before.elapsedMs - after.elapsedMs > MAX_DRIFT_MS) {
+      await this.seekTo(before.elapsedMs);
+    }
   }
 
   private async sendPause(): Promise<void> {

@@ -5,6 +5,7 @@ import { buildContainsTerm, buildEqualsTerm, FIELDS } from '@/dacp/query-languag
 import type { DmapNode } from '@/dmap/dmap-node';
 import type { CollectionRef, MediaItem } from '@/player/library';
 
+import { STREAM_DATA_KIND } from './catalog';
 import { parseNameId, parseSeasonId } from './collection-ids';
 import { resolveContainer } from './container-lists';
 import {
@@ -86,7 +87,9 @@ async function planPlaylistItems(
   const { store } = scope;
   if (isRadio && store.profile.listsStreamsAsMusic) {
     // OwnTone offers every playlist that holds a stream as radio, with its other tracks.
-    plan.refinements = [createFilter('stream', (row) => row.getNumber('astm') === 0)];
+    plan.refinements = [
+      createFilter('stream', (row) => row.getNumber('asdk') === STREAM_DATA_KIND),
+    ];
   }
   if (container.isSmart && store.profile.pagesPastPlaylistLimit) {
     // A limited playlist answers a one-row page with all of its rows, which marks it as unpaged.

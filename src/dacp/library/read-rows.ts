@@ -33,6 +33,7 @@ export const SONG_META = [
 /** For lists that can hold more than songs. */
 export const MEDIA_META = [
   ...SONG_META,
+  FIELDS.dataKind,
   FIELDS.mediaKind,
   FIELDS.extendedMediaKind,
   'daap.songdescription',

@@ -3,6 +3,9 @@ import type { DmapNode } from '@/dmap/dmap-node';
 import type { RowTable } from '@/dmap/row-table';
 import { getSortKey } from '@/text/sort-key';
 
+/** What a 32-bit date leaves of a number's 53 exact bits. */
+const ID_KEY_RANGE = 2 ** 21;
+
 /** Filtering or sorting that the player cannot do. Equal keys give equal results. */
 export interface Refinement {
   key: string;
@@ -32,7 +35,11 @@ export const SORT_BY_ALBUM = createSort(
 export const SORT_BY_EPISODE = createSort('episode', (row) =>
   formatNumberKey(row, ['aeSU', 'aeES', 'astn']),
 );
-export const SORT_BY_NEWEST_ADDED = createSort('added', (row) => -row.getNumber('asda'));
+/** Items of one second follow their ids, which is the order in which they were imported. */
+export const SORT_BY_NEWEST_ADDED = createSort(
+  'added',
+  (row) => (row.getNumber('miid') % ID_KEY_RANGE) - row.getNumber('asda') * ID_KEY_RANGE,
+);
 export const SORT_BY_NEWEST_RELEASE = createSort(
   'released',
   (row) => -(row.getSignedNumber('asdr') || row.getNumber('asda')),

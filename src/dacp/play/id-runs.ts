@@ -34,7 +34,7 @@ export function splitIntoBatches(items: ItemRef[], maxIdCount: number): IdBatch[
 }
 
 /** Splits `itemIds` into runs that ascend in `playerOrder`, and drops the ids that it lacks. */
-export function splitIntoRuns(itemIds: string[], playerOrder: string[]): string[][] {
+function splitIntoRuns(itemIds: string[], playerOrder: string[]): string[][] {
   const runs: string[][] = [];
   let previousRank = Infinity;
   for (const id of itemIds) {

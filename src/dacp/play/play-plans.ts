@@ -61,7 +61,7 @@ export function buildContainerItemScript(
 }
 
 /** Returns undefined where the player cannot take a container in `mode` without its tracks. */
-export function buildContainerScript(
+function buildContainerScript(
   { store, database }: LibraryScope,
   container: Container,
   mode: PlayMode,

@@ -49,8 +49,9 @@ export class PlayRunner {
     const execution = this.jobs.add(async () => {
       const [prepared, status] = await Promise.all([preparation, this.context.status.getStatus()]);
       if (isSuperseded()) return;
-      if (isReplacement(mode)) await this.replaceQueue(prepared, status.nowPlaying.shuffle);
-      else await this.addToQueue(prepared, mode, status);
+      if (isReplacement(mode)) return this.replaceQueue(prepared, status.nowPlaying.shuffle);
+      await this.addToQueue(prepared, mode, status);
+      await this.context.transport.restorePausedPosition(status.nowPlaying);
     });
     await Promise.all([preparation, execution]);
   }
