@@ -119,12 +119,20 @@ function expectSameState({ player, getSessionState }) {
   });
 }
 
+it('applies each command of a run without faults', async () => {
+  const stepList = ['skip', 'append', 'pause'].map((action) => ({ action, pauseMs: 2500 }));
+  const { player } = await runSimulation('itunes12', stepList);
+  expect(player.getPlayback()).toMatchObject({ state: 'paused', title: QUEUED_TITLES[1] });
+  expect(player.getQueueTitles()).toContain(APPENDED_TITLES[1]);
+});
+
 it('repeats no command and ends in the player’s state, whatever the faults', async () => {
   const property = fc.asyncProperty(fc.constantFrom(...PROFILE_NAMES), steps, async (...inputs) => {
     const result = await runSimulation(...inputs);
+    // Asserted here and not in the clean-up, so that fast-check prints the seed.
+    expect(result.player.violations.splice(0)).toEqual([]);
     expectNoRepeatedCommand(result);
     expectSameState(result);
-    expect(result.player.violations.splice(0)).toEqual([]);
   });
   await fc.assert(property.afterEach(runCleanups), getFuzzOptions(60));
 });

@@ -44,14 +44,14 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
   }
 
   async function pollOnDemand(monitor: LinkMonitor) {
-    if (await waitForState(demand, needsPolling, { signal: monitor.signal }))
-      await monitor.runPolls();
+    const { signal } = monitor;
+    if (await waitForState(demand, needsPolling, { signal })) await monitor.runPolls();
   }
 
   async function announceLink(monitor: LinkMonitor, { capabilities, status }: OpenedLink) {
     // After several short-lived links, the problem stays on screen until a link has lasted.
-    const isOnTrial = isFlapping(unstableLinkCount - 1);
-    if (isOnTrial) await sleep(MIN_STABLE_LINK_MS, monitor.signal);
+    const needsStabilityCheck = isFlapping(unstableLinkCount - 1);
+    if (needsStabilityCheck) await sleep(MIN_STABLE_LINK_MS, monitor.signal);
     if (monitor.signal.aborted) return;
 
     connectedMonitor = monitor;
@@ -61,7 +61,8 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
       gate.close();
     });
     publisher.publishConnected(capabilities, status.nowPlaying);
-    if (isOnTrial) void monitor.testLink();
+    // `status` predates the wait.
+    if (needsStabilityCheck) void monitor.testLink();
   }
 
   /** Resolves to the error that ended the link. */
