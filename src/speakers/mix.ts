@@ -1,10 +1,13 @@
 import clamp from 'lodash/clamp';
+import isEqual from 'lodash/isEqual';
 
 import type { Speaker, SpeakerListing } from '@/player/speaker';
 
 export const MAX_VOLUME = 100;
 /** Players report a level as a whole percentage of the master volume, so it can be off by one. */
 const ROUNDING_TOLERANCE = 1;
+/** Added before rounding, so that 59.999999 counts as 60. */
+export const FLOAT_TOLERANCE = 1e-6;
 
 /**
  * A listing whose `relativeVolume` values are exact. They hold the balance that players lose to
@@ -32,7 +35,7 @@ export function clampLevel(level: number, maxLevel: number): number {
 }
 
 export function getScaledLevel({ relativeVolume }: Speaker, masterVolume: number): number {
-  return Math.round((relativeVolume * masterVolume) / 100);
+  return Math.round((relativeVolume * masterVolume) / 100 + FLOAT_TOLERANCE);
 }
 
 function getActiveMaximum(speakers: Speaker[], field: 'volume' | 'relativeVolume'): number {
@@ -73,6 +76,7 @@ export function updateSpeakers(
   getUpdate: (speaker: Speaker) => Partial<Pick<Speaker, 'active' | 'volume'>>,
 ): Mix {
   const updated = mix.speakers.map((speaker) => ({ ...speaker, ...getUpdate(speaker) }));
+  if (isEqual(updated, mix.speakers)) return mix;
   const masterVolume = getActiveMaximum(updated, 'volume');
   const speakers = updated.map((speaker) =>
     masterVolume > 0

@@ -28,54 +28,54 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
     return duplicate ? i18n.t('speakers.scenes.duplicateName', { name: duplicate.name }) : null;
   }
 
+  function writeScene(serverId: string, scene: Scene) {
+    records.scenes.setValue(serverId, scene.id, scene);
+    publishState();
+  }
+
   /** Returns whether `scene` was stored. A notice says why not. */
   function storeScene(scene: Scene): boolean {
     const mixer = getMixer();
+    if (!mixer) return false;
     const message =
       scene.speakers.length === 0
         ? i18n.t('speakers.scenes.noSpeakers')
         : validateSceneName(scene.name, scene);
-    if (message !== null) notices.showNotice({ message });
-    if (message !== null || !mixer) return false;
-    records.scenes.setValue(mixer.serverId, scene.id, {
-      ...scene,
-      name: collapseSpaces(scene.name),
-    });
-    publishState();
-    return true;
+    if (message === null) writeScene(mixer.serverId, scene);
+    else notices.showNotice({ message });
+    return message === null;
   }
 
-  function offerUndo(message: string, previousScene: Scene) {
-    const mixer = getMixer();
-    // The notice can outlast a switch to another server.
-    const onPress = () => getMixer() === mixer && storeScene(previousScene);
-    notices.showNotice({ message, action: { label: i18n.t('common.undo'), onPress } });
+  function offerUndo(change: 'updated' | 'deleted', serverId: string, previousScene: Scene) {
+    notices.showNotice({
+      message: i18n.t(`speakers.scenes.${change}`, { name: previousScene.name }),
+      action: { label: i18n.t('common.undo'), onPress: () => writeScene(serverId, previousScene) },
+    });
   }
 
   const captureSpeakers = () => captureSceneSpeakers(store.getState().speakers);
 
   return {
     validateSceneName,
-    saveScene(name) {
-      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() }))
-        return;
-      notices.showNotice({
-        message: i18n.t('speakers.scenes.saved', { name: collapseSpaces(name) }),
-      });
+    saveScene(typedName) {
+      const name = collapseSpaces(typedName);
+      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() })) return;
+      notices.showNotice({ message: i18n.t('speakers.scenes.saved', { name }) });
     },
-    renameScene(scene, name) {
-      storeScene({ ...scene, name });
+    renameScene(scene, typedName) {
+      storeScene({ ...scene, name: collapseSpaces(typedName) });
     },
     updateScene(scene) {
-      if (!storeScene({ ...scene, speakers: captureSpeakers() })) return;
-      offerUndo(i18n.t('speakers.scenes.updated', { name: scene.name }), scene);
+      const mixer = getMixer();
+      if (!mixer || !storeScene({ ...scene, speakers: captureSpeakers() })) return;
+      offerUndo('updated', mixer.serverId, scene);
     },
     deleteScene(scene) {
       const mixer = getMixer();
       if (!mixer) return;
       records.scenes.removeValue(mixer.serverId, scene.id);
       publishState();
-      offerUndo(i18n.t('speakers.scenes.deleted', { name: scene.name }), scene);
+      offerUndo('deleted', mixer.serverId, scene);
     },
   };
 }

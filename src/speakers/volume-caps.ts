@@ -2,12 +2,10 @@ import minBy from 'lodash/minBy';
 
 import type { Speaker, SpeakerListing } from '@/player/speaker';
 
-import { getActiveSpeakers, MAX_VOLUME } from './mix';
+import { FLOAT_TOLERANCE, getActiveSpeakers, MAX_VOLUME } from './mix';
 
 /** A cap of 0 would hold the master volume, and so every other speaker, at 0. */
 export const MIN_CAP = 5;
-/** Keeps a quotient such as 59.999999 from being floored to 59. */
-const FLOAT_TOLERANCE = 1e-6;
 
 /** The highest level that Divan may set, by speaker id. */
 export type VolumeCaps = Record<string, number>;
