@@ -15,4 +15,6 @@ export interface SpeakerListing {
   /** The level of the loudest active speaker. Setting it scales all active speakers. */
   masterVolume: number;
   speakers: Speaker[];
+  /** Each speaker stores a whole level, which setting the master volume rounds down. */
+  hasAbsoluteLevels: boolean;
 }

@@ -2,7 +2,7 @@ import type { SpeakerClient } from '@/player/player-client';
 import type { SpeakerListing } from '@/player/speaker';
 import type { Session } from '@/session/session';
 
-import { isAnySpeakerLouder, type Mix, reconcileMix } from './mix';
+import { findSpeaker, isAnySpeakerLouder, type Mix, reconcileMix } from './mix';
 import { applyChange, type MixChange } from './mix-change';
 import { sendMix } from './send-mix';
 import type { SpeakerFailure } from './speaker-failure';
@@ -130,7 +130,14 @@ export function createMixQueue(options: MixQueueOptions): MixQueue {
     },
     getOptimisticMix() {
       const [mix, caps] = [getMix(), getCaps()];
-      return mix && pendingChanges.reduce((sum, { change }) => applyChange(sum, change, caps), mix);
+if (!mix) return null;
+const target = pendingChanges.reduce((result, { change }) => applyChange(result, change, caps), mix);
+// Whether an inactive speaker follows the master volume depends on the player.
+const speakers = target.speakers.map((speaker) => {
+const known = findSpeaker(mix, speaker.id);
+return known && !known.active && !speaker.active ? known : speaker;
+});
+return { ...target, speakers };
     },
   };
 }

@@ -9,20 +9,22 @@ const ROUNDING_TOLERANCE = 1;
 /** Added before rounding, so that 59.999999 counts as 60. */
 export const FLOAT_TOLERANCE = 1e-6;
 
+export type Levels = Pick<SpeakerListing, 'masterVolume' | 'speakers'>;
+
 /**
- * A listing whose `relativeVolume` values are exact. They hold the balance that players lose to
+ * Levels whose `relativeVolume` values are exact. They hold the balance that players lose to
  * rounding at a low master volume, or flatten at 0.
  */
-export interface Mix extends SpeakerListing {
+export interface Mix extends Levels {
   /** The master volume before Divan muted it. */
   unmuteVolume: number | null;
 }
 
-export function getActiveSpeakers({ speakers }: Pick<SpeakerListing, 'speakers'>): Speaker[] {
+export function getActiveSpeakers({ speakers }: Pick<Levels, 'speakers'>): Speaker[] {
   return speakers.filter(({ active }) => active);
 }
 
-export function findSpeaker({ speakers }: SpeakerListing, speakerId: string): Speaker | undefined {
+export function findSpeaker({ speakers }: Levels, speakerId: string): Speaker | undefined {
   return speakers.find(({ id }) => id === speakerId);
 }
 
@@ -87,7 +89,7 @@ export function updateSpeakers(
 }
 
 /** Adopts `listing`, but keeps each exact `relativeVolume` of `expected` that agrees with it. */
-export function reconcileMix(expected: Mix | null, listing: SpeakerListing): Mix {
+export function reconcileMix(expected: Mix | null, listing: Levels): Mix {
   const { masterVolume } = listing;
   const speakers = listing.speakers.map((speaker) => {
     const known = expected && findSpeaker(expected, speaker.id);
@@ -100,7 +102,7 @@ export function reconcileMix(expected: Mix | null, listing: SpeakerListing): Mix
 }
 
 /** Whether any speaker plays louder in `after` than in `before`. */
-export function isAnySpeakerLouder(before: SpeakerListing, after: SpeakerListing): boolean {
+export function isAnySpeakerLouder(before: Levels, after: Levels): boolean {
   return getActiveSpeakers(after).some(({ id, volume }) => {
     const previous = findSpeaker(before, id);
     return volume > (previous?.active ? previous.volume : 0);

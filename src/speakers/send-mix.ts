@@ -5,11 +5,11 @@ import type { SpeakerClient } from '@/player/player-client';
 import { hasErrorCode } from '@/player/player-error';
 import type { Speaker, SpeakerListing } from '@/player/speaker';
 
-import { findSpeaker, getActiveSpeakers, getScaledLevel, isSameLevel, type Mix } from './mix';
+import { findSpeaker, getActiveSpeakers, getScaledLevel, isSameLevel, type Levels, type Mix } from './mix';
 import type { SpeakerFailure } from './speaker-failure';
 import { getCap, type VolumeCaps } from './volume-caps';
 
-/** A reported `relativeVolume` can be this many percentage points below the player's own. */
+/** A reported `relativeVolume` is rounded, so the player's own differs by up to this much. */
 const RELATIVE_VOLUME_ERROR = 0.5;
 
 export interface MixTransition {
@@ -27,11 +27,11 @@ export interface SendResult {
   failures: SpeakerFailure[];
 }
 
-function getActiveIds(listing: SpeakerListing): string[] {
-  return getActiveSpeakers(listing).map(({ id }) => id);
+function getActiveIds(levels: Levels): string[] {
+  return getActiveSpeakers(levels).map(({ id }) => id);
 }
 
-function getLevelChange(before: SpeakerListing, { id, volume }: Speaker): number {
+function getLevelChange(before: Levels, { id, volume }: Speaker): number {
   return volume - (findSpeaker(before, id)?.volume ?? volume);
 }
 
@@ -39,16 +39,18 @@ function getLevelChange(before: SpeakerListing, { id, volume }: Speaker): number
 function canScaleToTarget({ listing, current, target, caps }: MixTransition): boolean {
   const { masterVolume } = target;
   if (masterVolume === current.masterVolume) return false;
+  // Rounding down would take a little off the quieter speakers with every change.
+  if (listing.hasAbsoluteLevels && masterVolume > 0) return false;
   return getActiveSpeakers(target).every(({ id, volume }) => {
     const [known, reported] = [findSpeaker(current, id), findSpeaker(listing, id)];
     if (!known || !reported) return false;
-    const relativeVolume = Math.min(100, reported.relativeVolume + RELATIVE_VOLUME_ERROR);
+const possibleLevels = [-RELATIVE_VOLUME_ERROR, RELATIVE_VOLUME_ERROR].map((error) => {
+const relativeVolume = Math.min(100, reported.relativeVolume + error);
+return getScaledLevel({ ...reported, relativeVolume }, masterVolume);
+});
     return (
       getScaledLevel(known, masterVolume) === volume &&
-      // OwnTone rounds the scaled level down.
-      isSameLevel(Math.floor((reported.relativeVolume * masterVolume) / 100), volume) &&
-      getScaledLevel({ ...reported, relativeVolume }, masterVolume) <=
-        Math.min(volume + 1, getCap(caps, id))
+possibleLevels.every((level) => isSameLevel(level, volume) && level <= getCap(caps, id))
     );
   });
 }

@@ -1,9 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { i18n } from '@/i18n/i18n';
-import type { SpeakerListing } from '@/player/speaker';
 
-import { findSpeaker, getActiveSpeakers } from './mix';
+import { findSpeaker, getActiveSpeakers, type Levels } from './mix';
 
 export interface SpeakerFailure {
   id: string;
@@ -15,7 +14,7 @@ export interface SpeakerFailure {
  * The speakers that stopped playing between two reads. Players give no reason, so a new speaker
  * counts as a deliberate switch, unless it is the computer, which players fall back to.
  */
-export function findDropouts(before: SpeakerListing, after: SpeakerListing): SpeakerFailure[] {
+export function findDropouts(before: Levels, after: Levels): SpeakerFailure[] {
   const isDeliberate = getActiveSpeakers(after).some(
     ({ id, isComputer }) => !isComputer && !findSpeaker(before, id)?.active,
   );

@@ -31,7 +31,7 @@ export function createSpeakerClient(requester: Requester): SpeakerClient {
         requester.readControl('getspeakers', 'casp'),
         getMasterVolume(),
       ]);
-      return { masterVolume, speakers: readSpeakers(reply, masterVolume, requester.profile) };
+      return { masterVolume, speakers: readSpeakers(reply, masterVolume, requester.profile), hasAbsoluteLevels: requester.profile.control.storesAbsoluteVolumes };
     },
 
     async setActiveSpeakers(speakerIds) {

@@ -94,6 +94,18 @@ describe.each(['itunes12', 'owntone'])('the balance on %s', (profile) => {
     expect(Math.abs(app.getLevels().Kitchen - 30)).toBeLessThanOrEqual(1);
   });
 
+test('does not drift over many changes that return to the same levels', async () => {
+const app = await startSpeakersApp({ profile });
+await app.setLevel('Kitchen', 35);
+for (let cycle = 0; cycle < 20; cycle++) {
+await app.setMaster(70 + cycle);
+await app.setMaster(60);
+await app.setLevel('Computer', 10);
+await app.setLevel('Computer', 60);
+}
+expect(app.getLevels()).toEqual({ Computer: 60, Kitchen: 35 });
+});
+
   test('includes a speaker that was switched on while muted, which stays silent until then', async () => {
     const app = await startSpeakersApp({ profile });
     await app.setMuted(true);

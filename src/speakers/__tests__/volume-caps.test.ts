@@ -64,7 +64,7 @@ describe.each(['itunes12', 'owntone'])('a cap on %s', (profile) => {
 
 test('a speaker joins no louder than the master volume, although OwnTone under-reports it', async () => {
   const app = await startSpeakersApp({ profile: 'owntone' });
-  await app.setMaster(8);
+  app.player.setVolume(8);
   await app.setActive('Bedroom', true);
   expect(app.getPeakLevel('Bedroom')).toBe(6);
 });
