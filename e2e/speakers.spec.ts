@@ -43,7 +43,10 @@ async function saveScene(page, name) {
   await submitSceneName(page, name);
 }
 
-test('acceptance 7: unchecking one of two speakers leaves the other active', async ({ page, launchApp }) => {
+test('acceptance 7: unchecking one of two speakers leaves the other active', async ({
+  page,
+  launchApp,
+}) => {
   const player = await launchApp({ speakers });
   await openScreen(page, 'Speakers');
   await getCheckbox(page, 'Kitchen').click();
@@ -109,7 +112,7 @@ test('a limit survives a restart and stops the master slider', async ({ page, la
   await dragSlider(page, 'Volume', 0.1, 0.99);
 
   await pollLevels(player).toEqual({ Computer: 80, Kitchen: 40 });
-  await expect(page.getByText('Kitchen has reached its limit')).toBeVisible();
+  await expect(getCheckbox(page, 'Kitchen, Limit of 40 reached')).toBeVisible();
   expect(Math.max(...player.speakerLog.map(([, kitchen]) => kitchen.level))).toBe(40);
 });
 

@@ -130,14 +130,17 @@ export function createMixQueue(options: MixQueueOptions): MixQueue {
     },
     getOptimisticMix() {
       const [mix, caps] = [getMix(), getCaps()];
-if (!mix) return null;
-const target = pendingChanges.reduce((result, { change }) => applyChange(result, change, caps), mix);
-// Whether an inactive speaker follows the master volume depends on the player.
-const speakers = target.speakers.map((speaker) => {
-const known = findSpeaker(mix, speaker.id);
-return known && !known.active && !speaker.active ? known : speaker;
-});
-return { ...target, speakers };
+      if (!mix) return null;
+      const target = pendingChanges.reduce(
+        (result, { change }) => applyChange(result, change, caps),
+        mix,
+      );
+      // Whether an inactive speaker follows the master volume depends on the player.
+      const speakers = target.speakers.map((speaker) => {
+        const known = findSpeaker(mix, speaker.id);
+        return known && !known.active && !speaker.active ? known : speaker;
+      });
+      return { ...target, speakers };
     },
   };
 }

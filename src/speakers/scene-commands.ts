@@ -59,7 +59,8 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
     validateSceneName,
     saveScene(typedName) {
       const name = collapseSpaces(typedName);
-      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() })) return;
+      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() }))
+        return;
       notices.showNotice({ message: i18n.t('speakers.scenes.saved', { name }) });
     },
     renameScene(scene, typedName) {

@@ -5,7 +5,14 @@ import type { SpeakerClient } from '@/player/player-client';
 import { hasErrorCode } from '@/player/player-error';
 import type { Speaker, SpeakerListing } from '@/player/speaker';
 
-import { findSpeaker, getActiveSpeakers, getScaledLevel, isSameLevel, type Levels, type Mix } from './mix';
+import {
+  findSpeaker,
+  getActiveSpeakers,
+  getScaledLevel,
+  isSameLevel,
+  type Levels,
+  type Mix,
+} from './mix';
 import type { SpeakerFailure } from './speaker-failure';
 import { getCap, type VolumeCaps } from './volume-caps';
 
@@ -41,16 +48,16 @@ function canScaleToTarget({ listing, current, target, caps }: MixTransition): bo
   if (masterVolume === current.masterVolume) return false;
   // Rounding down would take a little off the quieter speakers with every change.
   if (listing.hasAbsoluteLevels && masterVolume > 0) return false;
-  return getActiveSpeakers(target).every(({ id, volume }) => {
+  return getActiveSpeakers(target).every(({ id, volume, relativeVolume }) => {
     const [known, reported] = [findSpeaker(current, id), findSpeaker(listing, id)];
     if (!known || !reported) return false;
-const possibleLevels = [-RELATIVE_VOLUME_ERROR, RELATIVE_VOLUME_ERROR].map((error) => {
-const relativeVolume = Math.min(100, reported.relativeVolume + error);
-return getScaledLevel({ ...reported, relativeVolume }, masterVolume);
-});
+    const possibleLevels = [-RELATIVE_VOLUME_ERROR, RELATIVE_VOLUME_ERROR].map((error) => {
+      const percentage = Math.min(100, reported.relativeVolume + error);
+      return getScaledLevel({ ...reported, relativeVolume: percentage }, masterVolume);
+    });
     return (
-      getScaledLevel(known, masterVolume) === volume &&
-possibleLevels.every((level) => isSameLevel(level, volume) && level <= getCap(caps, id))
+      known.relativeVolume === relativeVolume &&
+      possibleLevels.every((level) => isSameLevel(level, volume) && level <= getCap(caps, id))
     );
   });
 }
@@ -63,13 +70,17 @@ export async function sendMix(
   client: SpeakerClient,
   transition: MixTransition,
 ): Promise<SendResult> {
-  const { current, target } = transition;
+  const { current, target, caps } = transition;
   const wasActive = ({ id }: Speaker) => findSpeaker(current, id)?.active;
   const joiningSpeakers = getActiveSpeakers(target).filter((speaker) => !wasActive(speaker));
   let { listing } = transition;
 
   function isActive({ id }: Speaker) {
     return findSpeaker(listing, id)?.active;
+  }
+
+  function isAboveCap({ id }: Speaker) {
+    return (findSpeaker(listing, id)?.volume ?? 0) > getCap(caps, id);
   }
 
   async function sendLevels(speakers: Speaker[]) {
@@ -113,6 +124,8 @@ export async function sendMix(
     (speaker) => wasActive(speaker) && getLevelChange(current, speaker) < 0,
   );
   await sendLevels(sortBy(loweredSpeakers, 'volume'));
+  // A level is sent as a percentage of a rounded level, so it can end one above the cap.
+  await sendLevels(loweredSpeakers.filter(isAboveCap));
   const failures = isSelectionChanged ? await sendSelection() : [];
   const raisedSpeakers = getActiveSpeakers(target).filter(
     (speaker) =>

@@ -70,7 +70,6 @@ export function createServerMixer(options: ServerMixerOptions) {
     },
     onError(error) {
       loadError = error;
-      isMixLive = false;
       onStateChange();
     },
   });
@@ -82,9 +81,9 @@ export function createServerMixer(options: ServerMixerOptions) {
   const refreshThrottled = throttle(refreshIfConnected, FIXED_SPEAKER_REFRESH_INTERVAL_MS);
   const unsubscribeFromSession = session.store.subscribe((current, previous) => {
     if (current.state !== 'connected') isMixLive = false;
-    else if (previous.state !== 'connected') refreshIfConnected();
-    else if (current.statusCount === previous.statusCount) return;
-    else if (current.capabilities?.canSelectSpeakers) refreshIfConnected();
+    // Reading on every connect would wake a suspended session again and again.
+    if (current.statusCount === previous.statusCount) return;
+    if (!isMixLive || current.capabilities?.canSelectSpeakers) refreshIfConnected();
     else refreshThrottled();
   });
 

@@ -20,7 +20,7 @@ export function FixedSpeakerGroup() {
     <>
       <Group title={t('speakers.playOn')}>
         <GroupItem
-          icon="desktop"
+          icon="laptop"
           iconTone="filled"
           title={speaker.name}
           caption={t('speakers.fixedSpeakerHint')}

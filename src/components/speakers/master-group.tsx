@@ -3,28 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/group';
 import { GroupItem } from '@/components/group-item';
-import { ThemedText } from '@/components/themed-text';
 import { useSessionState } from '@/session/session-provider';
-import { useSpeakersState } from '@/speakers/speakers-provider';
-import { getMasterLimit } from '@/speakers/volume-caps';
-import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 import { MasterVolume } from './master-volume';
 
 export function MasterGroup() {
   const { t } = useTranslation();
   const canSetVolume = useSessionState((state) => state.nowPlaying?.canSetVolume ?? true);
-  const cappedName = useSpeakersState((state) => {
-    const { volume, speaker } = getMasterLimit(state, state.caps);
-    return (state.masterVolume ?? 0) >= volume ? speaker?.name : undefined;
-  });
 
   return (
     <Group title={t('speakers.masterVolume')}>
       {canSetVolume ? (
         <View style={styles.row}>
           <MasterVolume />
-{cappedName !== undefined && <ThemedText aria-live="polite" color="onSurfaceVariant" style={styles.hint}>{t('speakers.cap.reached', { name: cappedName })}</ThemedText>}
         </View>
       ) : (
         <GroupItem
@@ -37,4 +29,4 @@ export function MasterGroup() {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: SPACING.sm }, hint: { marginLeft: TOUCH_TARGET_SIZE + SPACING.sm, marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({ row: { padding: SPACING.sm } });

@@ -41,7 +41,8 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
   const details = compact([
     speaker.isTvBox && t('speakers.tvBox'),
     speaker.needsPassword && !active && t('speakers.hasPassword'),
-    isCapped && t('speakers.cap.value', { level: cap }),
+    isCapped &&
+      t(active && volume >= cap ? 'speakers.cap.reached' : 'speakers.cap.value', { level: cap }),
   ]);
 
   function toggleSpeaker() {

@@ -4,7 +4,7 @@ import { formatHexId, formatPath } from '@/dacp/query-language';
 import type { SpeakerClient } from '@/player/player-client';
 import { PlayerError } from '@/player/player-error';
 
-import { clampVolume, planSpeakerVolume, readSpeakers } from './speaker-volume';
+import { clampVolume, invertRoundingUp, planSpeakerVolume, readSpeakers } from './speaker-volume';
 
 export function createSpeakerClient(requester: Requester): SpeakerClient {
   let lastSetVolume: number | undefined;
@@ -13,8 +13,7 @@ export function createSpeakerClient(requester: Requester): SpeakerClient {
     const reply = await requester.readControl('getproperty?properties=dmcp.volume', 'cmgt');
     // OwnTone sends -1 while no speaker is selected.
     const volume = clampVolume(reply.getSignedNumber('cmvo'));
-    const isRoundedUp = requester.profile.control.roundsVolumeUp && volume - 1 === lastSetVolume;
-    return isRoundedUp ? volume - 1 : volume;
+return requester.profile.control.roundsVolumeUp ? invertRoundingUp(volume, lastSetVolume) : volume;
   }
 
   async function setMasterVolume(volume: number) {

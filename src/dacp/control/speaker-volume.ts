@@ -16,6 +16,28 @@ function roundForPlayer(value: number, { control }: PlayerProfile): number {
   return clampVolume(control.storesAbsoluteVolumes ? Math.ceil(value) : value);
 }
 
+/**
+ * The nearest percentage that cannot end a whole level above `volume`, given that `masterVolume` is
+ * rounded and the player's own may be half a level higher.
+ */
+function getPercentage(volume: number, masterVolume: number): number {
+  if (volume >= masterVolume) return volume > 0 ? 100 : 0;
+  const maxPercentage = Math.ceil((100 * (volume + 0.5)) / (masterVolume + 0.5)) - 1;
+  return clampVolume(Math.min((100 * volume) / masterVolume, maxPercentage));
+}
+
+/**
+ * The volume behind `reported` on a player that stores a single-precision fraction and rounds it
+ * up. Where two volumes read the same, the last one set is the likelier, then a multiple of 5.
+ */
+export function invertRoundingUp(reported: number, lastSetVolume: number | undefined): number {
+  if (lastSetVolume === reported - 1) return lastSetVolume;
+  const candidates = [reported, reported - 1].filter(
+    (volume) => Math.ceil(Math.fround(volume / 100) * 100) === reported,
+  );
+  return candidates.find((volume) => volume === lastSetVolume || volume % 5 === 0) ?? candidates[0] ?? reported;
+}
+
 export function readSpeakers(
   reply: DmapNode,
   masterVolume: number,
@@ -60,7 +82,7 @@ export function planSpeakerVolume(
   });
   const setRelativeTo = (level: number) => ({
     'speaker-id': speaker.id,
-    'dmcp.volume': level > 0 ? clampVolume((100 * volume) / level) : 0,
+    'dmcp.volume': getPercentage(volume, level),
   });
 
   if (profile.control.storesAbsoluteVolumes) return [setAbsolute(volume)];

@@ -21,6 +21,18 @@ describe.each(PROFILE_NAMES)('volume keys on %s', (profile) => {
   });
 });
 
+test.each([5, 10, 15, 20, 30, 40])(
+  'ten presses add exactly 50 to %i, which Rhythmbox reports one too high',
+  async (level) => {
+    const app = await startSpeakersApp({
+      profile: 'rhythmbox',
+      speakers: createLoneSpeaker(level),
+    });
+    await waitForPromise(Promise.all(times(10, () => app.services.speakers.stepMasterVolume(1))));
+    expect(app.getLevels()).toEqual({ Computer: level + 50 });
+  },
+);
+
 test('a key press starts from a volume that the player changed without a status', async () => {
   const app = await startSpeakersApp({ speakers: createLoneSpeaker(80) });
   app.player.setVolume(10);
@@ -94,17 +106,17 @@ describe.each(['itunes12', 'owntone'])('the balance on %s', (profile) => {
     expect(Math.abs(app.getLevels().Kitchen - 30)).toBeLessThanOrEqual(1);
   });
 
-test('does not drift over many changes that return to the same levels', async () => {
-const app = await startSpeakersApp({ profile });
-await app.setLevel('Kitchen', 35);
-for (let cycle = 0; cycle < 20; cycle++) {
-await app.setMaster(70 + cycle);
-await app.setMaster(60);
-await app.setLevel('Computer', 10);
-await app.setLevel('Computer', 60);
-}
-expect(app.getLevels()).toEqual({ Computer: 60, Kitchen: 35 });
-});
+  test('does not drift over many changes that return to the same levels', async () => {
+    const app = await startSpeakersApp({ profile });
+    await app.setLevel('Kitchen', 35);
+    for (let cycle = 0; cycle < 20; cycle++) {
+      await app.setMaster(70 + cycle);
+      await app.setMaster(60);
+      await app.setLevel('Computer', 10);
+      await app.setLevel('Computer', 60);
+    }
+    expect(app.getLevels()).toEqual({ Computer: 60, Kitchen: 35 });
+  });
 
   test('includes a speaker that was switched on while muted, which stays silent until then', async () => {
     const app = await startSpeakersApp({ profile });
@@ -171,4 +183,13 @@ test('an idle minute on Rhythmbox costs few reads and no store update', async ()
   expect(app.player.getRequests('playstatusupdate').length).toBeGreaterThan(30);
   expect(app.player.getRequests('getspeakers').length).toBeLessThanOrEqual(7);
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('a change in the background lets the session suspend again', async () => {
+  const app = await startSpeakersApp({ isForeground: false });
+  expect(await app.setMaster(40)).toBe(true);
+  await app.waitForSession({ state: 'suspended' });
+  app.clearLog();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(app.player.requests).toEqual([]);
 });

@@ -48,7 +48,11 @@ describe('reconcileMix', () => {
 
 describe('applyChange', () => {
   test('hands the master volume to the next speaker when the loudest falls below it', () => {
-    const mix = applyChange(createMix([80, 40]), { type: 'setLevel', speakerId: '0', volume: 20 }, {});
+    const mix = applyChange(
+      createMix([80, 40]),
+      { type: 'setLevel', speakerId: '0', volume: 20 },
+      {},
+    );
     expect(mix.masterVolume).toBe(40);
     expect(getLevels(mix)).toEqual([20, 40]);
   });

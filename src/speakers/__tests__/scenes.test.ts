@@ -37,7 +37,9 @@ describe.each(['itunes12', 'owntone'])('recalling a scene on %s', (profile) => {
   test('lowers before it raises', async () => {
     const app = await startWithScene({ profile });
     await app.recallScene('Dinner');
-    const firstRaise = app.player.speakerLog.map(getActiveLevels).find(({ Kitchen }) => Kitchen > 0);
+    const firstRaise = app.player.speakerLog
+      .map(getActiveLevels)
+      .find(({ Kitchen }) => Kitchen > 0);
     expect(firstRaise).toEqual({ Kitchen: 50, Bedroom: 20 });
   });
 

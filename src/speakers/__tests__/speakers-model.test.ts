@@ -120,11 +120,13 @@ function createModel(initialLevels) {
 /** The speakers that rose to, or joined at, a level above their cap in any step of `log`. */
 function findCapViolations(log, caps) {
   const steps = log.map(getActiveLevels);
-  return steps.slice(1).flatMap((levels, index) =>
-    Object.entries(levels).filter(
-      ([name, level]) => level > (caps[name] ?? 100) && level > (steps[index][name] ?? 0),
-    ),
-  );
+  return steps
+    .slice(1)
+    .flatMap((levels, index) =>
+      Object.entries(levels).filter(
+        ([name, level]) => level > (caps[name] ?? 100) && level > (steps[index][name] ?? 0),
+      ),
+    );
 }
 
 describe.each(['itunes12', 'owntone'])('random changes on %s', (profile) => {

@@ -41,7 +41,8 @@ export async function startSpeakersApp(options = {}) {
     stepMaster: (direction) => runCommand('stepMasterVolume', direction),
     setMuted: (isMuted) => runCommand('setMuted', isMuted),
     setLevel: (name, level) => runCommand('setSpeakerVolume', getId(name), level),
-    setActive: (name, isActive) => runCommand('setSpeakerActive', player.getSpeaker(name), isActive),
+    setActive: (name, isActive) =>
+      runCommand('setSpeakerActive', player.getSpeaker(name), isActive),
     setCap: (name, cap) => runCommand('setVolumeCap', getId(name), cap),
     recallScene: (name) => runCommand('recallScene', getScene(name)),
   });

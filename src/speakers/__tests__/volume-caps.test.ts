@@ -62,6 +62,14 @@ describe.each(['itunes12', 'owntone'])('a cap on %s', (profile) => {
   });
 });
 
+test('a cap holds on iTunes when the next loudest speaker has a fractional level', async () => {
+  const app = await startSpeakersApp();
+  app.player.setSpeakerLevel('Computer', 98);
+  app.player.setSpeakerLevel('Kitchen', 82.3);
+  await app.setCap('Computer', 71);
+  expect(app.getLevels()).toEqual({ Computer: 71, Kitchen: 82 });
+});
+
 test('a speaker joins no louder than the master volume, although OwnTone under-reports it', async () => {
   const app = await startSpeakersApp({ profile: 'owntone' });
   app.player.setVolume(8);
