@@ -88,6 +88,20 @@ test('a tap at the far end of a slider adds only one step', async ({ page, launc
   await pollLevels(player).toEqual({ Computer: 60, Kitchen: 35 });
 });
 
+test('a drag down never raises a volume that was lowered on the computer', async ({
+  page,
+  launchApp,
+}) => {
+  const player = await launchApp({ speakers });
+  await expect(getSlider(page, 'Volume')).toHaveAttribute('aria-valuenow', '60');
+  player.speakerLog.length = 0;
+  player.setVolume(10);
+  await dragSlider(page, 'Volume', 0.6, 0.3);
+
+  await pollLevels(player).toEqual({ Computer: 0, Kitchen: 0 });
+  expect(Math.max(...player.speakerLog.map(([computer]) => computer.level))).toBe(10);
+});
+
 test('unmuting restores every speaker', async ({ page, launchApp }) => {
   const player = await launchApp(SPEAKERS_SCREEN);
   await page.getByRole('switch', { name: 'Mute' }).click();

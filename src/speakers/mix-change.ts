@@ -1,11 +1,4 @@
-import {
-  clampLevel,
-  findSpeaker,
-  getActiveSpeakers,
-  type Mix,
-  scaleMix,
-  updateSpeakers,
-} from './mix';
+import { clampLevel, getActiveSpeakers, type Mix, scaleMix, updateSpeakers } from './mix';
 import { getSceneLevel, type Scene } from './scene';
 import { getCap, getMasterLimit, type VolumeCaps } from './volume-caps';
 
@@ -15,13 +8,22 @@ const DEFAULT_UNMUTE_VOLUME = 20;
 
 /** What the user asked for. It is applied to the player's state as read just before sending. */
 export type MixChange =
-  | { type: 'setMaster'; volume: number }
+  | { type: 'setMaster'; volume: number; fromVolume?: number }
   | { type: 'stepMaster'; direction: 1 | -1 }
   | { type: 'setMuted'; isMuted: boolean }
-  | { type: 'setLevel'; speakerId: string; volume: number }
+  | { type: 'setLevel'; speakerId: string; volume: number; fromVolume?: number }
   | { type: 'setActive'; speakerId: string; isActive: boolean }
   | { type: 'enforceCap'; speakerId: string }
   | { type: 'recallScene'; scene: Scene };
+
+/** A slider may show a stale, higher level. Its travel then applies to the true one. */
+function rebaseVolume(
+  move: { volume: number; fromVolume?: number },
+  currentVolume: number,
+): number {
+  const { volume, fromVolume = currentVolume } = move;
+  return volume - Math.max(0, fromVolume - currentVolume);
+}
 
 function setMaster(mix: Mix, volume: number, caps: VolumeCaps): Mix {
   const allowedVolume = clampLevel(volume, getMasterLimit(mix, caps).volume);
@@ -39,9 +41,15 @@ function unmuteMix(mix: Mix, caps: VolumeCaps): Mix {
   return setMaster(mix, mix.unmuteVolume ?? DEFAULT_UNMUTE_VOLUME, caps);
 }
 
-function setLevel(mix: Mix, speakerId: string, level: number, caps: VolumeCaps): Mix {
-  const volume = clampLevel(level, getCap(caps, speakerId));
-  return updateSpeakers(mix, ({ id }) => (id === speakerId ? { volume } : {}));
+function setLevel(
+  mix: Mix,
+  speakerId: string,
+  getLevel: (currentLevel: number) => number,
+  caps: VolumeCaps,
+): Mix {
+  return updateSpeakers(mix, ({ id, volume }) =>
+    id === speakerId ? { volume: clampLevel(getLevel(volume), getCap(caps, id)) } : {},
+  );
 }
 
 function setActive(mix: Mix, speakerId: string, active: boolean, caps: VolumeCaps): Mix {
@@ -65,19 +73,17 @@ function recallScene(mix: Mix, scene: Scene, caps: VolumeCaps): Mix {
 export function applyChange(mix: Mix, change: MixChange, caps: VolumeCaps): Mix {
   switch (change.type) {
     case 'setMaster':
-      return setMaster(mix, change.volume, caps);
+      return setMaster(mix, rebaseVolume(change, mix.masterVolume), caps);
     case 'stepMaster':
       return setMaster(mix, mix.masterVolume + change.direction * VOLUME_STEP, caps);
     case 'setMuted':
       return change.isMuted ? muteMix(mix) : unmuteMix(mix, caps);
     case 'setLevel':
-      return setLevel(mix, change.speakerId, change.volume, caps);
+      return setLevel(mix, change.speakerId, (level) => rebaseVolume(change, level), caps);
     case 'setActive':
       return setActive(mix, change.speakerId, change.isActive, caps);
-    case 'enforceCap': {
-      const speaker = findSpeaker(mix, change.speakerId);
-      return speaker ? setLevel(mix, speaker.id, speaker.volume, caps) : mix;
-    }
+    case 'enforceCap':
+      return setLevel(mix, change.speakerId, (level) => level, caps);
     case 'recallScene':
       return recallScene(mix, change.scene, caps);
   }

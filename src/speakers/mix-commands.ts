@@ -12,12 +12,15 @@ import { MIN_CAP } from './volume-caps';
  * to whether the player took the change, and a notice says why not.
  */
 export interface MixCommands {
-  /** Keeps the balance between the speakers, also through 0. */
-  setMasterVolume(volume: number): Promise<boolean>;
+  /**
+   * Keeps the balance between the speakers, also through 0. A slider passes the value that it moved
+   * from as `fromVolume`, so that the volume never rises by more than the slider did.
+   */
+  setMasterVolume(volume: number, fromVolume?: number): Promise<boolean>;
   /** Moves the master volume by `VOLUME_STEP` from its true value. */
   stepMasterVolume(direction: 1 | -1): Promise<boolean>;
   setMuted(isMuted: boolean): Promise<boolean>;
-  setSpeakerVolume(speakerId: string, volume: number): Promise<boolean>;
+  setSpeakerVolume(speakerId: string, volume: number, fromVolume?: number): Promise<boolean>;
   setSpeakerActive(speaker: NamedSpeaker, isActive: boolean): Promise<boolean>;
   /** Stores the cap and lowers the speaker to it. `MAX_VOLUME` removes the cap. */
   setVolumeCap(speakerId: string, cap: number): Promise<boolean>;
@@ -94,10 +97,11 @@ export function createMixCommands(context: CommandContext) {
   }
 
   const commands: MixCommands = {
-    setMasterVolume: (volume) => runChange({ type: 'setMaster', volume }),
+    setMasterVolume: (volume, fromVolume) => runChange({ type: 'setMaster', volume, fromVolume }),
     stepMasterVolume: (direction) => runChange({ type: 'stepMaster', direction }),
     setMuted: (isMuted) => runChange({ type: 'setMuted', isMuted }),
-    setSpeakerVolume: (speakerId, volume) => runChange({ type: 'setLevel', speakerId, volume }),
+    setSpeakerVolume: (speakerId, volume, fromVolume) =>
+      runChange({ type: 'setLevel', speakerId, volume, fromVolume }),
     setSpeakerActive,
     setVolumeCap,
     recallScene: (scene) => runActivation({ type: 'recallScene', scene }, scene.speakers),

@@ -79,8 +79,9 @@ export async function sendMix(
     return findSpeaker(listing, id)?.active;
   }
 
-  function isAboveCap({ id }: Speaker) {
-    return (findSpeaker(listing, id)?.volume ?? 0) > getCap(caps, id);
+  function hasMissedCap({ id, volume }: Speaker) {
+    const cap = getCap(caps, id);
+    return volume <= cap && (findSpeaker(listing, id)?.volume ?? 0) > cap;
   }
 
   async function sendLevels(speakers: Speaker[]) {
@@ -125,7 +126,7 @@ export async function sendMix(
   );
   await sendLevels(sortBy(loweredSpeakers, 'volume'));
   // A level is sent as a percentage of a rounded level, so it can end one above the cap.
-  await sendLevels(loweredSpeakers.filter(isAboveCap));
+  await sendLevels(loweredSpeakers.filter(hasMissedCap));
   const failures = isSelectionChanged ? await sendSelection() : [];
   const raisedSpeakers = getActiveSpeakers(target).filter(
     (speaker) =>

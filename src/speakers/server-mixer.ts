@@ -81,7 +81,6 @@ export function createServerMixer(options: ServerMixerOptions) {
   const refreshThrottled = throttle(refreshIfConnected, FIXED_SPEAKER_REFRESH_INTERVAL_MS);
   const unsubscribeFromSession = session.store.subscribe((current, previous) => {
     if (current.state !== 'connected') isMixLive = false;
-    // Reading on every connect would wake a suspended session again and again.
     if (current.statusCount === previous.statusCount) return;
     if (!isMixLive || current.capabilities?.canSelectSpeakers) refreshIfConnected();
     else refreshThrottled();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,8 @@ interface VolumeSliderProps {
   limit?: number;
   disabled?: boolean;
   leading?: ReactNode;
-  /** Called throughout a drag. */
-  onChange(volume: number): void;
+  /** Called throughout a drag, with the value that the thumb moved from. */
+  onChange(volume: number, fromVolume: number): void;
 }
 
 /** A slider that no tap can make jump, followed by its level. */
@@ -27,6 +27,17 @@ export function VolumeSlider(props: VolumeSliderProps) {
   const { label, volume, limit, disabled, leading, onChange } = props;
   const { t } = useTranslation();
   const formatLevel = (level: number) => t('speakers.level', { level });
+  const dragVolume = useRef<number | null>(null);
+
+  function handleDrag(newVolume: number) {
+    onChange(newVolume, dragVolume.current ?? volume ?? 0);
+    dragVolume.current = newVolume;
+  }
+
+  function handleCommit(newVolume: number) {
+    handleDrag(newVolume);
+    dragVolume.current = null;
+  }
 
   return (
     <View style={styles.row}>
@@ -41,8 +52,8 @@ export function VolumeSlider(props: VolumeSliderProps) {
           mode="relative"
           disabled={disabled || volume === null}
           formatValue={formatLevel}
-          onChange={onChange}
-          onCommit={onChange}
+          onChange={handleDrag}
+          onCommit={handleCommit}
         />
       </View>
       <ThemedText

@@ -49,6 +49,13 @@ test.each([
   expect(app.getLevels()).toEqual({ Computer: expected });
 });
 
+test('a slider that shows a stale, higher volume moves the true one by its travel', async () => {
+  const app = await startSpeakersApp({ speakers: createLoneSpeaker(80) });
+  app.player.setVolume(10);
+  await waitForPromise(app.services.speakers.setMasterVolume(75, 80));
+  expect(app.getLevels()).toEqual({ Computer: 5 });
+});
+
 test('a change shows before the player answers', async () => {
   const app = await startSpeakersApp();
   void app.services.speakers.setMasterVolume(20);
@@ -186,7 +193,9 @@ test('an idle minute on Rhythmbox costs few reads and no store update', async ()
 });
 
 test('a change in the background lets the session suspend again', async () => {
-  const app = await startSpeakersApp({ isForeground: false });
+  const app = await startSpeakersApp({
+    beforeLaunch: ({ device }) => device.lifecycle.setForeground(false),
+  });
   expect(await app.setMaster(40)).toBe(true);
   await app.waitForSession({ state: 'suspended' });
   app.clearLog();
