@@ -7,9 +7,9 @@ import { useTheme } from '@/theme/theme-provider';
 import { CoverImage, type CoverProps } from './cover-image';
 import { getEasedStops } from './eased-stops';
 
-const STATUS_BAR_SCRIM_OPACITY = 0.7;
+const STATUS_BAR_SCRIM_OPACITY = 0.66;
 /** In status bar heights. The scrim is still near its full opacity behind the bar's icons. */
-const STATUS_BAR_SCRIM_SCALE = 3;
+const STATUS_BAR_SCRIM_SCALE = 4;
 
 export interface HeroArtworkProps extends CoverProps {
   width: number;

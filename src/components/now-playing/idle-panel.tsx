@@ -60,7 +60,7 @@ function StartActions() {
       {canPlayShuffled && libraryId !== undefined && (
         <Button
           tone="tonal"
-          label={t('playback.idle.shuffleAll')}
+          label={t('library.shuffleAll')}
           onPress={() => playMedia({ target: { type: 'allSongs', libraryId }, mode: 'shuffle' })}
         />
       )}

@@ -8,7 +8,7 @@ import { getNextRepeatMode } from '@/playback/playback-rules';
 import type { RepeatMode } from '@/player/now-playing';
 import { useSessionState } from '@/session/session-provider';
 import { useTheme } from '@/theme/theme-provider';
-import { CORNERS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { CORNERS, DISABLED_OPACITY } from '@/theme/tokens';
 
 export function ShuffleButton({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation();
@@ -19,7 +19,6 @@ export function ShuffleButton({ isEnabled }: { isEnabled: boolean }) {
       role="switch"
       aria-checked={isEnabled}
       icon="shuffle"
-      size={TOUCH_TARGET_SIZE}
       tone={isEnabled ? 'selected' : 'plain'}
       label={t('common.shuffle')}
       disabled={!areControlsEnabled}
@@ -33,18 +32,18 @@ export function RepeatButton({ mode }: { mode: RepeatMode }) {
   const { colors } = useTheme();
   const { setRepeat } = usePlayback();
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
+  const opacity = areControlsEnabled ? 1 : DISABLED_OPACITY;
   return (
     <View>
       <IconButton
         icon="repeat"
-        size={TOUCH_TARGET_SIZE}
         tone={mode === 'off' ? 'plain' : 'selected'}
         label={t(`playback.repeat.${mode}`)}
         disabled={!areControlsEnabled}
         onPress={() => setRepeat(getNextRepeatMode(mode))}
       />
       {mode === 'one' && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary }]}>
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary, opacity }]}>
           <ThemedText variant="caption" color="onPrimary" allowFontScaling={false}>
             1
           </ThemedText>
@@ -57,8 +56,8 @@ export function RepeatButton({ mode }: { mode: RepeatMode }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: 2,
+    right: 2,
     width: 16,
     alignItems: 'center',
     borderRadius: CORNERS.full,

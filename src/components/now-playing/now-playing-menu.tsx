@@ -43,8 +43,8 @@ export function NowPlayingMenu({ track, onOpenSleepPicker, onClose }: NowPlaying
       onClose={onClose}
       actions={[
         mixSeed && {
-          label: t('playback.startMix'),
-          icon: 'color-wand-outline',
+          label: t('library.startMix'),
+          icon: 'sparkles-outline',
           disabled,
           onPress: () => startMix(mixSeed),
         },

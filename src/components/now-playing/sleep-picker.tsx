@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/action-sheet';
+import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { useNotices } from '@/notices/notices-provider';
 import type { LoadedTrack } from '@/playback/playback-provider';
 import {
@@ -46,16 +46,19 @@ export function SleepPicker({ track, onClose }: { track: LoadedTrack | null; onC
       actions={[
         runningPlan && {
           label: t('playback.sleep.turnOff'),
+          icon: 'close-circle-outline',
           isDestructive: true,
           onPress: cancelCountdown,
         },
-        ...DURATIONS_IN_MINUTES.map((count) => ({
+        ...DURATIONS_IN_MINUTES.map((count): SheetAction => ({
           label: t('playback.sleep.minutes', { count }),
+          icon: 'time-outline',
           disabled,
           onPress: () => choosePlan(createTimedPlan(count)),
         })),
         hasTrackEnd && {
           label: t('playback.sleep.endOfTrack'),
+          icon: 'musical-note-outline',
           disabled,
           onPress: () => choosePlan({ type: 'endOfTrack' }),
         },

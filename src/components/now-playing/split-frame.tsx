@@ -7,6 +7,7 @@ import { useLayoutSize } from '@/components/use-layout-size';
 import { SPACING } from '@/theme/tokens';
 
 import { getSplitCoverSize, MAX_CONTROLS_WIDTH } from './now-playing-layout';
+import { QueuePreview } from './queue-preview';
 import type { FrameProps } from './stacked-frame';
 import { TopBar } from './top-bar';
 import { getTrackCover } from './track-cover';
@@ -31,7 +32,12 @@ export function SplitFrame({ track, layout, children }: FrameProps) {
         {!layout.isCompact && <TopBar track={track} tone="tonal" />}
         <View style={[styles.columns, !layout.isCompact && styles.regularColumns]}>
           <View>
-            <Artwork {...cover} size={coverSize} hasTransition style={styles.cover} />
+            <Artwork
+              {...cover}
+              size={coverSize}
+              hasTransition
+              style={!layout.isCompact && styles.raisedCover}
+            />
             {layout.isCompact && (
               <View style={StyleSheet.absoluteFill}>
                 <TopBar track={track} tone="overlay" />
@@ -40,6 +46,11 @@ export function SplitFrame({ track, layout, children }: FrameProps) {
           </View>
           <View style={styles.controls}>{children}</View>
         </View>
+        {layout.hasQueuePreview && (
+          <View style={styles.preview}>
+            <QueuePreview columnCount={3} />
+          </View>
+        )}
       </ScrollView>
     </View>
   );
@@ -58,6 +69,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   regularColumns: { gap: SPACING.xl, paddingLeft: 2 * SPACING.xl, paddingRight: SPACING.xl },
-  cover: { boxShadow: '0 12px 32px rgba(0, 0, 0, 0.22)' },
+  raisedCover: { boxShadow: '0 12px 32px rgba(0, 0, 0, 0.22)' },
   controls: { flex: 1, maxWidth: MAX_CONTROLS_WIDTH, paddingHorizontal: SPACING.xl },
+  preview: { paddingHorizontal: 2 * SPACING.xl, paddingBottom: SPACING.lg },
 });

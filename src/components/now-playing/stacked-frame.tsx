@@ -8,12 +8,13 @@ import type { LoadedTrack } from '@/playback/playback-provider';
 import { SPACING } from '@/theme/tokens';
 
 import { MAX_CONTROLS_WIDTH, type NowPlayingLayout } from './now-playing-layout';
+import { QueuePreview } from './queue-preview';
 import { TopBar } from './top-bar';
 import { getTrackCover } from './track-cover';
 
-const MIN_COVER_HEIGHT = 180;
+const MIN_COVER_HEIGHT = 160;
 /** How far the end of the hero's fade reaches behind the text. */
-const HERO_OVERLAP = 20;
+const HERO_OVERLAP = 10;
 const FADE_FRACTION = 0.42;
 
 export interface FrameProps {
@@ -42,7 +43,10 @@ export function StackedFrame({ track, layout, children }: FrameProps) {
         />
         <TopBar track={track} tone="overlay" />
       </View>
-      <View style={styles.controls}>{children}</View>
+      <View style={styles.controls}>
+        {children}
+        {layout.hasQueuePreview && <QueuePreview columnCount={2} />}
+      </View>
     </ScrollView>
   );
 }

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { usePlayback } from '@/playback/playback-provider';
 import { MAX_STAR_COUNT } from '@/playback/rating';
 import { useSessionState } from '@/session/session-provider';
-import { CORNERS } from '@/theme/tokens';
+import { CORNERS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { useIsScreenVisible } from './use-visibility';
 
@@ -52,6 +52,14 @@ export function StarRating() {
 }
 
 const styles = StyleSheet.create({
-  stars: { flexDirection: 'row' },
-  star: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNERS.full },
+  stars: { flexDirection: 'row', flexShrink: 1 },
+  // The stars move closer together on a screen narrower than 360, as under display zoom.
+  star: {
+    width: TOUCH_TARGET_SIZE,
+    minWidth: 0,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNERS.full,
+  },
 });

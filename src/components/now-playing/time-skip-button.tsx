@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
 import { usePlayback } from '@/playback/playback-provider';
@@ -9,9 +8,11 @@ import { useSessionState } from '@/session/session-provider';
 import { useTheme } from '@/theme/theme-provider';
 import { CORNERS } from '@/theme/tokens';
 
+/** Three characters still fit the disc. */
+const MAX_FONT_SCALE = 1.4;
 const SKIPS = {
-  back: { offsetSeconds: -15, labelKey: 'playback.skipBack' },
-  forward: { offsetSeconds: 30, labelKey: 'playback.skipForward' },
+  back: { offsetSeconds: -15, sign: '−', labelKey: 'playback.skipBack' },
+  forward: { offsetSeconds: 30, sign: '+', labelKey: 'playback.skipForward' },
 } as const;
 
 interface TimeSkipButtonProps {
@@ -24,11 +25,9 @@ export function TimeSkipButton({ direction, size }: TimeSkipButtonProps) {
   const { colors } = useTheme();
   const { skipBy } = usePlayback();
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
-  const { offsetSeconds, labelKey } = SKIPS[direction];
+  const { offsetSeconds, sign, labelKey } = SKIPS[direction];
   const count = Math.abs(offsetSeconds);
   const discStyle = { width: size, height: size, backgroundColor: colors.surfaceContainerHighest };
-  // The glyph's ring lies below its centre, since the arrowhead rises above it.
-  const arrowStyle = { transform: [{ translateY: -2.5 }, { scaleX: Math.sign(offsetSeconds) }] };
 
   return (
     <Touchable
@@ -37,11 +36,8 @@ export function TimeSkipButton({ direction, size }: TimeSkipButtonProps) {
       style={[styles.button, discStyle]}
       onPress={() => skipBy(offsetSeconds * 1000)}
     >
-      <View style={[styles.arrow, arrowStyle]}>
-        <Icon name="refresh-outline" size={40} color="onSurface" />
-      </View>
-      <ThemedText variant="label" allowFontScaling={false} style={styles.count}>
-        {count}
+      <ThemedText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {sign + count}
       </ThemedText>
     </Touchable>
   );
@@ -49,6 +45,4 @@ export function TimeSkipButton({ direction, size }: TimeSkipButtonProps) {
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNERS.full },
-  arrow: { position: 'absolute' },
-  count: { fontSize: 11 },
 });

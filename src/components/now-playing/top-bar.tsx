@@ -43,7 +43,7 @@ export function TopBar({ track, tone }: TopBarProps) {
         <IconButton
           role="switch"
           aria-checked={track.visualizer}
-          icon={track.visualizer ? 'sparkles' : 'sparkles-outline'}
+          icon="pulse"
           tone={track.visualizer ? 'filled' : tone}
           label={t('playback.visualizer')}
           disabled={!areControlsEnabled}

@@ -8,26 +8,31 @@ import { type LoadedTrack, usePlaybackState } from '@/playback/playback-provider
 import type { RelatedCollections } from '@/player/library';
 import { useSessionState } from '@/session/session-provider';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import type { TextVariant } from '@/theme/typography';
 
 import { StatusOverline } from './status-overline';
 import { useOpenTrackCollection } from './use-shortcuts';
 
-/** A longer title is set smaller, since classical titles often differ only at their end. */
-const MAX_LARGE_TITLE_LENGTH = 40;
+const MAX_SHORT_TITLE_LENGTH = 44;
+
+/** A long title is set smaller, since classical titles often differ only at their end. */
+function getTitleVariant(title: string, isCompact: boolean): TextVariant {
+  if (title.length <= MAX_SHORT_TITLE_LENGTH) return isCompact ? 'headline' : 'pageTitle';
+  return isCompact ? 'title' : 'headline';
+}
 
 export function TrackHeading({ track, isCompact }: { track: LoadedTrack; isCompact: boolean }) {
   const { t } = useTranslation();
   const isSkipPending = usePlaybackState((state) => state.isSkipPending);
-  const hasLargeTitle = !isCompact && track.title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View>
       <StatusOverline track={track} />
       <ThemedText
         role="heading"
-        variant={hasLargeTitle ? 'pageTitle' : 'headline'}
+        variant={getTitleVariant(track.title, isCompact)}
         color={isSkipPending ? 'outline' : 'onSurface'}
-        numberOfLines={isCompact ? 2 : 3}
+        numberOfLines={3}
         style={styles.title}
       >
         {track.title || t('common.untitled')}
@@ -58,6 +63,7 @@ function CollectionName({ track, relation }: CollectionNameProps) {
   const name = track[relation];
   if (name === '') return null;
 
+  const style = [styles.name, relation === 'artist' && track.album !== '' && styles.leadingName];
   const text = (
     <ThemedText
       variant={relation === 'artist' ? 'title' : 'bodyLarge'}
@@ -68,13 +74,13 @@ function CollectionName({ track, relation }: CollectionNameProps) {
     </ThemedText>
   );
   if (!areControlsEnabled || !hasRelatedCollection(track, relation)) {
-    return <View style={styles.name}>{text}</View>;
+    return <View style={style}>{text}</View>;
   }
   return (
     <Touchable
       role="link"
       label={t(`playback.links.${relation}`, { name })}
-      style={styles.name}
+      style={style}
       onPress={() => openTrackCollection(relation)}
     >
       {text}
@@ -93,4 +99,6 @@ const styles = StyleSheet.create({
     marginTop: -10,
   },
   name: { flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  // The album is cut short first.
+  leadingName: { flexShrink: 0, maxWidth: '66%' },
 });

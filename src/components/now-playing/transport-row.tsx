@@ -78,6 +78,12 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.md,
     marginVertical: SPACING.xs,
   },
-  center: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  center: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    maxWidth: 280,
+  },
   edge: { width: TOUCH_TARGET_SIZE },
 });
