@@ -98,7 +98,7 @@ test('the mini player controls playback from another screen', async ({ page, lau
 test('a tap on the mini player leads to Now Playing', async ({ page, launchApp }) => {
   const player = await launchApp({ path: '/settings' });
   await getButton(page, `Now Playing: ${player.getPlayback().title}`).click();
-  await expect(getSeekBar(page)).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Position' })).toBeVisible();
   await expect(getMiniPlayer(page)).toBeHidden();
 });
 

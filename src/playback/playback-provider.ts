@@ -8,7 +8,7 @@ import type { Playback, PlaybackState } from './playback';
 import { hasLoadedTrack } from './playback-rules';
 
 /** The status without the position, which some players report every second. */
-export interface LoadedTrack extends Omit<NowPlaying, 'elapsedMs'> {
+export interface LoadedTrack extends Omit<NowPlaying, 'elapsedMs' | 'isBuffering'> {
   /** From `getTrackKey`. */
   key: string;
 }
@@ -22,7 +22,7 @@ export function usePlaybackState<Value>(selector: (state: PlaybackState) => Valu
 
 function selectLoadedTrack({ nowPlaying }: PlaybackState): LoadedTrack | null {
   if (!hasLoadedTrack(nowPlaying)) return null;
-  const { elapsedMs, ...track } = nowPlaying;
+  const { elapsedMs, isBuffering, ...track } = nowPlaying;
   return { ...track, key: getTrackKey(nowPlaying) };
 }
 

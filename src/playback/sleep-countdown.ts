@@ -48,6 +48,8 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
   const fader = createVolumeFader(dependencies);
   let controller: AbortController | undefined;
   let taskCount = 0;
+  /** Undefined until the first status after a launch, an outage or a server switch. */
+  let wasPlaying: boolean | undefined;
 
   async function runWithHold(task: () => Promise<void>) {
     const releaseHold = session.acquireHold();
@@ -128,13 +130,20 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     void runWithHold(fader.restoreVolume);
   }
 
+  /** Finishes a fade that a killed process, an outage or a server switch has interrupted. */
+  function handleStatus(state: SessionState) {
+    const isCheckDue = wasPlaying === undefined || (wasPlaying && !isPlaying(state));
+    wasPlaying = isPlaying(state);
+    if (isCheckDue && !store.getState().plan) void restoreVolumeIfSilent();
+  }
+
   const subscriptions = [
     servers.subscribeToForget(fader.removeServer),
     session.store.subscribe((state, previous) => {
-      if (state.serverId !== previous.serverId) stopCountdown();
-      const hasChanged = !isConnected(previous) || (isPlaying(previous) && !isPlaying(state));
-      // Finishes a fade that a killed process, an outage or a server switch has interrupted.
-      if (isConnected(state) && hasChanged && !store.getState().plan) void restoreVolumeIfSilent();
+      const hasSwitchedServer = state.serverId !== previous.serverId;
+      if (hasSwitchedServer) stopCountdown();
+      if (hasSwitchedServer || state.problem) wasPlaying = undefined;
+      else if (state.statusCount !== previous.statusCount) handleStatus(state);
     }),
   ];
 

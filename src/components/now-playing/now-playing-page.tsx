@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeepScreenOn } from '@/components/keep-screen-on';
 import { MasterVolume } from '@/components/speakers/master-volume';
-import { useLoadedTrack } from '@/playback/playback-provider';
+import { useLoadedTrack, usePlaybackState } from '@/playback/playback-provider';
 import { useNeedsForeground, useSleepPlan } from '@/playback/sleep-countdown-provider';
 import { SPACING } from '@/theme/tokens';
 
@@ -18,6 +18,7 @@ import { TransportRow } from './transport-row';
 
 export function NowPlayingPage() {
   const track = useLoadedTrack();
+  const hasStatus = usePlaybackState((state) => state.nowPlaying !== null);
   const sleepPlan = useSleepPlan();
   const needsForeground = useNeedsForeground();
   const { width, height } = useWindowDimensions();
@@ -40,10 +41,14 @@ export function NowPlayingPage() {
         ) : (
           <IdlePanel />
         )}
-        <View style={styles.volume}>
-          <MasterVolume />
-        </View>
-        <ShortcutRow canRate={track?.canRate === true} />
+        {hasStatus && (
+          <>
+            <View style={styles.volume}>
+              <MasterVolume />
+            </View>
+            <ShortcutRow canRate={track?.canRate === true} />
+          </>
+        )}
       </View>
       {sleepPlan && needsForeground && <KeepScreenOn />}
     </Frame>

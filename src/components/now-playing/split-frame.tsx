@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork } from '@/components/artwork/artwork';
 import { HeroArtwork } from '@/components/artwork/hero-artwork';
 import { useLayoutSize } from '@/components/use-layout-size';
+import { applyOpacity } from '@/theme/apply-opacity';
+import { useTheme } from '@/theme/theme-provider';
 import { SPACING } from '@/theme/tokens';
 
 import { getSplitCoverSize, MAX_CONTROLS_WIDTH } from './now-playing-layout';
@@ -12,7 +14,11 @@ import type { FrameProps } from './stacked-frame';
 import { TopBar } from './top-bar';
 import { getTrackCover } from './track-cover';
 
+/** At this opacity, text keeps its contrast over a white or a black cover. */
+const BACKDROP_SCRIM_OPACITY = 0.75;
+
 export function SplitFrame({ track, layout, children }: FrameProps) {
+  const scrimColor = applyOpacity(useTheme().colors.background, BACKDROP_SCRIM_OPACITY);
   const insets = useSafeAreaInsets();
   const [{ width, height }, onLayout] = useLayoutSize();
   const cover = getTrackCover(track);
@@ -28,6 +34,7 @@ export function SplitFrame({ track, layout, children }: FrameProps) {
         fadeHeight={height}
         style={styles.backdrop}
       />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: scrimColor }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {!layout.isCompact && <TopBar track={track} tone="tonal" />}
         <View style={[styles.columns, !layout.isCompact && styles.regularColumns]}>
@@ -58,8 +65,7 @@ export function SplitFrame({ track, layout, children }: FrameProps) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  // At this opacity, text keeps its contrast over a white or a black cover.
-  backdrop: { position: 'absolute', top: 0, opacity: 0.25 },
+  backdrop: { position: 'absolute', top: 0 },
   content: { flexGrow: 1 },
   columns: {
     flexGrow: 1,

@@ -15,6 +15,6 @@ const KIND_ICONS: Record<MediaKind, IconName> = {
 };
 
 export function getTrackCover(track: LoadedTrack | null): CoverProps {
-  if (!track) return { artwork: null, seed: '', icon: 'disc' };
+  if (!track) return { artwork: null, seed: '' };
   return { artwork: track.artwork, seed: track.album || track.title, icon: KIND_ICONS[track.kind] };
 }

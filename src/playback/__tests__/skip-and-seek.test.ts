@@ -81,6 +81,13 @@ describe('seeking', () => {
     expect(context.getShownElapsedMs()).toBeGreaterThanOrEqual(90_000);
   });
 
+  test('the position does not run ahead while OwnTone buffers', async () => {
+    const { playback, getShownElapsedMs } = await startPlayingApp({ profile: 'owntone' });
+    await waitForPromise(playback.seekTo(90_000));
+    await jest.advanceTimersByTimeAsync(1500);
+    expect(getShownElapsedMs()).toBe(90_000);
+  });
+
   test('only the latest of the waiting seeks is sent', async () => {
     const context = await startPlayingApp();
     const releaseSeek = await startStalledSeek(context, 60_000);

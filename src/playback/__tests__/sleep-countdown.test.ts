@@ -52,7 +52,8 @@ describe.each(PROFILE_NAMES)('on %s', (profile) => {
     const { app, player, trackTitles } = await startPlayingApp({ profile });
     const { durationMs } = player.getPlayback().track;
     app.services.sleepCountdown.startCountdown({ type: 'endOfTrack' });
-    await advanceTime(durationMs);
+    player.seek(durationMs - 20_000);
+    await advanceTime(30_000);
     expect(player.getPlayback()).toMatchObject({ state: 'paused', title: trackTitles[0] });
     expect(player.getPlayback().positionMs).toBeGreaterThan(durationMs - 2000);
   });
@@ -154,5 +155,17 @@ describe('after the app was killed during the fade', () => {
 
     await waitForPromise(action.onPress());
     expect(player.getPlayback()).toMatchObject({ state: 'playing', volume: 70 });
+  });
+
+  test('a command in the background leaves the session suspended afterwards', async () => {
+    const { app, player } = await startFadingApp({ platform: 'ios' });
+    const { session } = await app.restartApp(() => app.device.lifecycle.setForeground(false));
+    await waitForPromise(session.refreshStatus());
+    await advanceTime(5000);
+    const requestCount = player.requests.length;
+
+    await advanceTime(5000);
+    expect(player.requests).toHaveLength(requestCount);
+    expect(app.getSessionState().state).toBe('suspended');
   });
 });
