@@ -39,6 +39,7 @@ export function createSurfaceUpdater(
   const { android, presence, settings, servers, session, playback, speakers, sleepCountdown } =
     context;
   const { widgets, foregroundService } = android;
+  const { showError } = context.notices;
   const updates = new PQueue({ concurrency: 1 });
   const artwork = createSurfaceArtwork(context.artwork, updateSurfaces);
   const service = createServiceController({
@@ -87,15 +88,17 @@ export function createSurfaceUpdater(
     });
     artwork.setTrack(mediaContent || state.hasPlacedWidget ? state.track : null);
     isInUse ||= context.device.lifecycle.isForeground() || service.isRunning();
-    if (isInUse || !state.track)
-      await setNotifications(getNotificationContent(state), mediaContent);
+    if (isInUse || !state.track) {
+      // A failure here must not keep the service, and its wake lock, from stopping.
+      await setNotifications(getNotificationContent(state), mediaContent).catch(showError);
+    }
     await service.applyDemand(demand, state);
     if (state.hasPlacedWidget) await setWidgets(getWidgetContent(state));
   }
 
   function updateSurfaces() {
     // An update that is still queued will read the stores later anyway.
-    if (updates.size === 0) updates.add(applyCurrentState).catch(context.notices.showError);
+    if (updates.size === 0) updates.add(applyCurrentState).catch(showError);
     return updates.onIdle();
   }
 

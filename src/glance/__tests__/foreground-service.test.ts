@@ -23,6 +23,14 @@ test('stops, with every socket, after five idle minutes', async () => {
   expect(device.sockets.getConnectionCount()).toBe(0);
 });
 
+test('stops although the media session rejects its updates', async () => {
+  const { player, device, getPhone } = await startInBackground();
+  jest.spyOn(device.glance.android.mediaSession, 'update').mockRejectedValue(new Error('Failed'));
+  player.pause();
+  await advanceSeconds(305);
+  expect(getPhone().foregroundService).toBeNull();
+});
+
 test('restarts the idle timeout when playback resumes', async () => {
   const { player, getPhone } = await startInBackground();
   player.pause();

@@ -1,6 +1,6 @@
 import { waitForPromise } from '@dev/testing/wait-until';
 
-import { startGlanceApp } from './glance-app';
+import { advanceSeconds, startGlanceApp } from './glance-app';
 
 const WIDGET_ONLY = { settings: { lockControls: false }, phone: { hasWidget: true } };
 
@@ -48,6 +48,16 @@ test('says that it is not connected without Wi-Fi', async () => {
   const { device, waitForPhone } = await startGlanceApp(WIDGET_ONLY);
   device.network.setType('cellular');
   await waitForPhone({ widget: { type: 'message', title: 'Not connected' } });
+});
+
+test('reconnects on Refresh after the phone has come home', async () => {
+  const { device, controls, getPhone } = await startGlanceApp(WIDGET_ONLY);
+  device.lifecycle.setForeground(false);
+  device.network.setType('cellular');
+  await advanceSeconds(120);
+  device.network.setType('wifi');
+  await waitForPromise(controls.pressWidgetButton('refresh'));
+  expect(getPhone().widget.type).toBe('track');
 });
 
 test('asks to pair on an empty phone', async () => {
