@@ -47,8 +47,8 @@ function setLevel(
   getLevel: (currentLevel: number) => number,
   caps: VolumeCaps,
 ): Mix {
-  return updateSpeakers(mix, ({ id, volume }) =>
-    id === speakerId ? { volume: clampLevel(getLevel(volume), getCap(caps, id)) } : {},
+  return updateSpeakers(mix, ({ id, active, volume }) =>
+    id === speakerId && active ? { volume: clampLevel(getLevel(volume), getCap(caps, id)) } : {},
   );
 }
 

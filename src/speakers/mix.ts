@@ -46,7 +46,8 @@ function getActiveMaximum(speakers: Speaker[], field: 'volume' | 'relativeVolume
 
 /** Rescales the balance so that the loudest active speaker is at 100% and none is above it. */
 function normalizeBalance(mix: Mix): Mix {
-  const peak = getActiveMaximum(mix.speakers, 'relativeVolume');
+  const hasActiveSpeaker = getActiveSpeakers(mix).length > 0;
+  const peak = hasActiveSpeaker ? getActiveMaximum(mix.speakers, 'relativeVolume') : 100;
   return {
     masterVolume: mix.masterVolume,
     unmuteVolume: Math.round(((mix.unmuteVolume ?? 0) * peak) / 100) || null,

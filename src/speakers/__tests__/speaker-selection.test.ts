@@ -10,6 +10,14 @@ describe.each(['itunes12', 'owntone'])('on %s', (profile) => {
     expect(app.noticeMessages).toEqual([]);
   });
 
+  test('a speaker returns at its own level after all speakers dropped out', async () => {
+    const app = await startSpeakersApp({ profile });
+    app.player.setSpeakerActive('Kitchen', false);
+    app.player.setSpeakerActive('Computer', false);
+    await app.setActive('Kitchen', true);
+    expect(app.getLevels()).toEqual({ Kitchen: 30 });
+  });
+
   test.each([
     ['refuses', 'Bedroom wouldn’t connect.'],
     ['needsPassword', 'Bedroom needs a password. Enter it on the computer.'],
