@@ -76,11 +76,6 @@ export function classifyRemoval(
   return { type: isStillQueued ? 'ignored' : 'applied' };
 }
 
-/** The positions of the move that reverts a move. A destination past the end is the end. */
-export function invertMove(after: string[], fromPosition: number, toPosition: number) {
-  return [Math.min(toPosition, after.length - 1), fromPosition] as const;
-}
-
 export function classifyMove(
   before: string[],
   after: string[],
@@ -89,7 +84,7 @@ export function classifyMove(
 ): MoveResult {
   const appliedCount = countDifferences(moveId(before, fromPosition, toPosition), after);
   const ignoredCount = countDifferences(before, after);
-  const reverted = moveId(after, ...invertMove(after, fromPosition, toPosition));
+  const reverted = moveId(after, Math.min(toPosition, after.length - 1), fromPosition);
   const misappliedCount =
     fromPosition < after.length ? countDifferences(before, reverted) : Infinity;
   if (appliedCount <= Math.min(ignoredCount, misappliedCount)) return 'applied';

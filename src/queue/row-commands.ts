@@ -3,13 +3,14 @@
  * reads again, and reverts and repeats an edit that hit another row.
  */
 import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import without from 'lodash/without';
 
 import type { QueueAccess } from './queue-access';
 import { findPosition, listItemIds, type QueueRow, toItemList } from './queue-contents';
 import { applyInsertion, type Insertion, locateRows, planRowMoves } from './queue-edits';
-import { classifyMove, classifyRemoval, invertMove } from './race-detection';
+import { classifyMove, classifyRemoval } from './race-detection';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -44,6 +45,22 @@ async function retryEdit(
   return 'conflict';
 }
 
+async function revertMove(
+  access: QueueAccess,
+  afterIds: string[],
+  fromPosition: number,
+  toPosition: number,
+) {
+  // A row that was moved past the end is listed last. OwnTone still addresses it by `toPosition`,
+  // and a player that clamps the destination addresses it by the last position.
+  await access.client.moveEntry(toPosition, fromPosition);
+  const lastPosition = afterIds.length - 1;
+  if (toPosition > lastPosition && isEqual(listItemIds(await access.fetchContents()), afterIds)) {
+    await access.client.moveEntry(lastPosition, fromPosition);
+  }
+  await access.readContents();
+}
+
 function moveRow(access: QueueAccess, row: QueueRow, precedingKeys: string[]) {
   const getTargetRows = () => applyInsertion(access.contents.rows, { rows: [row], precedingKeys });
 
@@ -58,8 +75,7 @@ function moveRow(access: QueueAccess, row: QueueRow, precedingKeys: string[]) {
     const afterIds = listItemIds(after);
     const result = classifyMove(beforeIds, afterIds, fromPosition, toPosition);
     if (result === 'misapplied') {
-      await access.client.moveEntry(...invertMove(afterIds, fromPosition, toPosition));
-      await access.readContents();
+      await revertMove(access, afterIds, fromPosition, toPosition);
       return false;
     }
     access.publishContents(after, result === 'applied' ? targetRows : undefined);

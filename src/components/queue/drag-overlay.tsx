@@ -58,7 +58,7 @@ function DraggedRow({ row, motion, height }: DragOverlayProps & { row: QueueRow 
           <TrackRow
             track={row}
             disabled
-            trailing={<TrailingIcon name="reorder-two" />}
+            trailing={<TrailingIcon name="menu-outline" />}
             style={{ backgroundColor: colors.surfaceContainerHighest }}
           />
         </View>

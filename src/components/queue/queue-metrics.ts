@@ -10,6 +10,8 @@ export const ROW_ANIMATION_MS = 160;
 export const ROW_GAP = SPACING.sm;
 
 const LINE_GAP = 2;
+/** A row's padding and border. */
+const ROW_INSET = SPACING.sm + 1;
 /** Lets the last row scroll clear of the snackbar. */
 const LIST_BOTTOM_PADDING = 64;
 
@@ -18,7 +20,7 @@ export function getItemHeights(fontScale: number): ItemHeights {
   const scaleText = (height: number) => Math.ceil(height * fontScale) + LINE_GAP;
   const rowTextHeight = scaleText(title.lineHeight + caption.lineHeight);
   const sectionTextHeight = scaleText(overline.lineHeight + caption.lineHeight);
-  const row = Math.max(ROW_ARTWORK_SIZE, rowTextHeight) + 2 * SPACING.sm + ROW_GAP;
+  const row = Math.max(ROW_ARTWORK_SIZE, rowTextHeight) + 2 * ROW_INSET + ROW_GAP;
   return {
     row,
     section: Math.max(TOUCH_TARGET_SIZE, sectionTextHeight) + SPACING.md,

@@ -45,7 +45,7 @@ export function QueuedRow({ row, isFirst, isLast, onOpenMenu }: QueuedRowProps) 
   const handle = capabilities?.canMove && (
     <DragHandle {...gestureProps}>
       <IconButton
-        icon="reorder-two"
+        icon="menu-outline"
         tone="plain"
         label={t('queue.actions.reorder', { name: title })}
         disabled={!isEnabled}

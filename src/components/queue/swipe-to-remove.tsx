@@ -10,7 +10,7 @@ import { useQueue } from '@/queue/queue-provider';
 import { useTheme } from '@/theme/theme-provider';
 import { CORNERS, MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
-import { queueStyles, ROW_ANIMATION_MS } from './queue-metrics';
+import { ROW_ANIMATION_MS } from './queue-metrics';
 
 const PANEL_WIDTH = 72;
 const REMOVE_DISTANCE = 96;
@@ -74,7 +74,9 @@ export function SwipeToRemove({ rowKey, isEnabled, onActiveChange, children }: S
             <Icon name="trash" color="onError" />
           </View>
         </Animated.View>
-        <Animated.View style={[queueStyles.fill, rowStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.row, { backgroundColor: colors.background }, rowStyle]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -83,5 +85,7 @@ export function SwipeToRemove({ rowKey, isEnabled, onActiveChange, children }: S
 const styles = StyleSheet.create({
   container: { flex: 1, borderRadius: CORNERS.container, overflow: 'hidden' },
   panel: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'center' },
+  // Opaque, since a pressed row is translucent and would show the panel.
+  row: { flex: 1, borderRadius: CORNERS.container },
   panelIcon: { alignItems: 'center', width: PANEL_WIDTH },
 });
