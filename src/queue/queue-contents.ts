@@ -7,18 +7,23 @@ import type { QueueEntry, QueueListing, QueueSection } from '@/player/queue';
 
 import { matchInAnyOrder } from './match-sequences';
 
+const DETAIL_FIELDS = ['libraryId', 'section', 'title', 'artist', 'album', 'durationMs'] as const;
+
 export interface QueueRow extends Omit<QueueEntry, 'position'> {
   /** Identifies one occurrence of a track across reads. Players have no such id. */
   key: string;
 }
 
-export interface QueueContents {
-  /** The status that was read together with the rows. */
-  nowPlaying: NowPlaying;
+export interface RowListing {
   /** `rows[index]` has the position `index + 1`. */
   rows: QueueRow[];
   sections: QueueSection[];
   isComplete: boolean;
+}
+
+export interface QueueContents extends RowListing {
+  /** The status that was read together with the rows. */
+  nowPlaying: NowPlaying;
 }
 
 export function createRows(entries: QueueEntry[]): QueueRow[] {
@@ -45,6 +50,14 @@ export function findPosition(rows: QueueRow[], key: string): number | undefined 
   return index === -1 ? undefined : index + 1;
 }
 
+/** It runs for every row of every read, where a deep comparison takes most of a frame. */
+function hasSameDetails(row: QueueRow, other: QueueRow): boolean {
+  return (
+    DETAIL_FIELDS.every((field) => row[field] === other[field]) &&
+    row.artwork?.cacheKey === other.artwork?.cacheKey
+  );
+}
+
 /** Gives each row of `actual` the key of the same occurrence in `expected`, where there is one. */
 export function inheritKeys(actual: QueueContents, expected: QueueContents): QueueContents {
   const expectedPositions = matchInAnyOrder(listItemIds(expected), listItemIds(actual));
@@ -52,11 +65,13 @@ export function inheritKeys(actual: QueueContents, expected: QueueContents): Que
     const expectedPosition = expectedPositions.get(index + 1);
     const expectedRow = expectedPosition ? expected.rows[expectedPosition - 1] : undefined;
     if (!expectedRow) return row;
-    const keyedRow = { ...row, key: expectedRow.key };
     // An unchanged row keeps its object identity, which spares its cell a render.
-    return isEqual(keyedRow, expectedRow) ? expectedRow : keyedRow;
+    return hasSameDetails(row, expectedRow) ? expectedRow : { ...row, key: expectedRow.key };
   });
-  return { ...actual, rows };
+  const sections = isEqual(actual.sections, expected.sections)
+    ? expected.sections
+    : actual.sections;
+  return { ...actual, rows, sections };
 }
 
 export function toItemList(tracks: Pick<QueueRow, 'libraryId' | 'itemId'>[]): PlayTarget {

@@ -35,7 +35,9 @@ export function applyInsertion(rows: QueueRow[], insertion: Insertion): QueueRow
   // The player decides the section. Until it has, the rows must not split one.
   const ownSection = neighborSections.find((section) => section === insertion.rows[0]?.section);
   const section = ownSection ?? neighborSections[0];
-  const insertedRows = insertion.rows.map((row) => ({ ...row, section: section ?? row.section }));
+  const insertedRows = insertion.rows.map((row) =>
+    section === undefined || section === row.section ? row : { ...row, section },
+  );
   return [...otherRows.slice(0, index), ...insertedRows, ...otherRows.slice(index)];
 }
 

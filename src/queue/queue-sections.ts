@@ -1,6 +1,6 @@
 import type { QueueSection } from '@/player/queue';
 
-import { listKeys, type QueueContents, type QueueRow } from './queue-contents';
+import { listKeys, type QueueRow, type RowListing } from './queue-contents';
 import type { Insertion } from './queue-edits';
 
 export interface SectionRows extends QueueSection {
@@ -9,7 +9,7 @@ export interface SectionRows extends QueueSection {
   isComplete: boolean;
 }
 
-export function groupBySection({ rows, sections, isComplete }: QueueContents): SectionRows[] {
+export function groupBySection({ rows, sections, isComplete }: RowListing): SectionRows[] {
   const groups: SectionRows[] = [];
   for (const row of rows) {
     if (groups.at(-1)?.key !== row.section) {

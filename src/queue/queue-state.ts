@@ -25,8 +25,15 @@ export const INITIAL_QUEUE_STATE: QueueState = {
   rowLimit: ROW_LIMIT_STEP,
 };
 
-export function getDisplayedContents({ contents, pendingEdits }: QueueState): QueueContents | null {
-  return contents && pendingEdits.reduce(applyEdit, contents);
+// Selectors run several times for one state.
+const displayedContentsByState = new WeakMap<QueueState, QueueContents>();
+
+export function getDisplayedContents(state: QueueState): QueueContents | null {
+  if (!state.contents) return null;
+  const contents =
+    displayedContentsByState.get(state) ?? state.pendingEdits.reduce(applyEdit, state.contents);
+  displayedContentsByState.set(state, contents);
+  return contents;
 }
 
 export function getDisplayedRows(store: QueueStateStore): QueueRow[] {

@@ -64,6 +64,11 @@ export function createQueue({ device, session, notices }: QueueDependencies): Qu
   const playedTracks = createPlayedTracks(session);
   const unsubscribeFromSession = session.store.subscribe((current, previous) => {
     if (current.serverId !== previous.serverId) resetQueue();
+    // A restarted player is stopped, and may have given the recorded item ids to other tracks.
+    const mayHaveRestarted =
+      current.libraryRevision !== previous.libraryRevision &&
+      current.nowPlaying?.playState === 'stopped';
+    if (mayHaveRestarted) undoStack.clearSteps();
   });
   const refresher = createQueueRefresher({ lifecycle: device.lifecycle, session, store, tasks });
   const context = { session, notices, store, tasks, refresher, undoStack, playbackStarts };

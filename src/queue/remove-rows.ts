@@ -18,7 +18,7 @@ const MAX_SINGLE_REMOVAL_COUNT = 20;
 /** Removed rows and where they were. `includesUnlisted` means that unknown rows went with them. */
 export type Removal = Insertion & Pick<RowSelection, 'includesUnlisted'>;
 
-/** Called as soon as rows are removed, so that a later failure leaves them restorable. */
+/** Called as soon as rows may have been removed, so that a failure leaves them restorable. */
 export type RemovalListener = (removal: Removal) => void;
 
 export async function removeAllRows(
@@ -27,10 +27,10 @@ export async function removeAllRows(
   keptRows: QueueRow[] = [],
 ): Promise<EditOutcome> {
   const { rows, isComplete } = access.contents;
-  await access.client.clearQueue();
   const removedRows = differenceBy(rows, keptRows, 'key');
   onRemoved({ ...locateRows(rows, removedRows), includesUnlisted: !isComplete });
   try {
+    await access.client.clearQueue();
     await access.readContents([]);
     if (keptRows.length > 0) await prependRows(access, keptRows);
   } catch (error) {

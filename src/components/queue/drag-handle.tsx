@@ -18,7 +18,7 @@ interface DragHandleProps {
 
 /** A vertical drag on `children` moves the row. A tap still reaches them. */
 export function DragHandle({ rowKey, isEnabled, onActiveChange, children }: DragHandleProps) {
-  const { scrollGesture, translationY, startDrag, endDrag } = useRowDrag();
+  const { scrollGesture, activeHandlerTag, translationY, startDrag, endDrag } = useRowDrag();
   const touch = useSharedValue({ rowKey, startY: 0 });
 
   // The cell moves and is recycled while the list scrolls, so only window coordinates hold.
@@ -29,12 +29,19 @@ export function DragHandle({ rowKey, isEnabled, onActiveChange, children }: Drag
     .blocksExternalGesture(scrollGesture)
     .onBegin((event) => touch.set({ rowKey, startY: event.absoluteY }))
     .onStart((event) => {
+      if (activeHandlerTag.get() !== null) return;
+      activeHandlerTag.set(event.handlerTag);
       translationY.set(event.absoluteY - touch.get().startY);
       scheduleOnRN(onActiveChange, true);
       scheduleOnRN(startDrag, touch.get().rowKey);
     })
-    .onUpdate((event) => translationY.set(event.absoluteY - touch.get().startY))
-    .onEnd((_event, isCompleted) => {
+    .onUpdate((event) => {
+      if (activeHandlerTag.get() !== event.handlerTag) return;
+      translationY.set(event.absoluteY - touch.get().startY);
+    })
+    .onEnd((event, isCompleted) => {
+      if (activeHandlerTag.get() !== event.handlerTag) return;
+      activeHandlerTag.set(null);
       scheduleOnRN(onActiveChange, false);
       scheduleOnRN(endDrag, isCompleted);
     });

@@ -7,7 +7,6 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { playSelectionHaptic } from '@/components/haptics';
 import type { QueueRow } from '@/queue/queue-contents';
 import { useTheme } from '@/theme/theme-provider';
 import { CORNERS } from '@/theme/tokens';
@@ -24,23 +23,16 @@ interface DragOverlayProps {
 
 /** Draws the dragged row above the list, where no recycling can affect it. */
 export function DragOverlay(props: DragOverlayProps) {
-  const row = useStore(useRowDrag().store, ({ overlayRow }) => overlayRow);
+  const row = useStore(useRowDrag().store, ({ drag }) => drag?.item.row);
   return row && <DraggedRow row={row} {...props} />;
 }
 
 function DraggedRow({ row, motion, height }: DragOverlayProps & { row: QueueRow }) {
   const { colors } = useTheme();
-  const { store } = useRowDrag();
+  const { setTargetIndex } = useRowDrag();
   const { overlayTop, advanceFrame, findTargetSlot } = motion;
   const reportedIndex = useSharedValue(-1);
   const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: overlayTop.get() }] }));
-
-  function setTargetIndex(targetIndex: number) {
-    const { drag } = store.getState();
-    if (!drag || drag.targetIndex === targetIndex) return;
-    playSelectionHaptic();
-    store.setState({ drag: { ...drag, targetIndex } });
-  }
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet';

@@ -33,8 +33,12 @@ function useRelocationStyle({ key, top }: QueueItem, shift: number, isVisible: b
 export function QueueCell({ item, children }: { item: QueueItem; children: ReactNode }) {
   const { motionScale } = useTheme();
   const { store } = useRowDrag();
-  const isVisible = useStore(store, ({ overlayRow }) => overlayRow?.key !== item.key);
-  const isDragActive = useStore(store, ({ drag }) => drag !== null);
+  const isVisible = useStore(store, ({ drag }) => drag?.item.key !== item.key);
+  const isShiftAnimated = useStore(
+    store,
+    ({ drag }) =>
+      drag !== null && item.index >= drag.minTargetIndex && item.index <= drag.maxTargetIndex,
+  );
   const shift = useStore(store, ({ drag }) =>
     drag ? getItemShift(item.index, drag.item, drag.targetIndex) : 0,
   );
@@ -46,7 +50,7 @@ export function QueueCell({ item, children }: { item: QueueItem; children: React
     opacity: isVisible ? 1 : 0,
     transform: [{ translateY: shift }],
     transitionProperty: 'transform' as const,
-    transitionDuration: isDragActive ? ROW_ANIMATION_MS * motionScale : 0,
+    transitionDuration: isShiftAnimated ? ROW_ANIMATION_MS * motionScale : 0,
   };
 
   return (

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { CurrentTrack } from './current-track';
 import { QueueCell } from './queue-cell';
@@ -14,11 +16,20 @@ interface QueueListItemProps {
   onOpenMenu(item: RowItem | SectionItem): void;
 }
 
-export function QueueListItem({ item, isSticky, onOpenMenu }: QueueListItemProps) {
+/** An edit builds every item anew, but changes only a few. */
+function arePropsEqual(
+  { item: previousItem, ...previous }: QueueListItemProps,
+  { item: nextItem, ...next }: QueueListItemProps,
+) {
+  return shallow(previousItem, nextItem) && shallow(previous, next);
+}
+
+export const QueueListItem = memo(function QueueListItem(props: QueueListItemProps) {
+  const { item, isSticky, onOpenMenu } = props;
   const content = <ItemContent item={item} onOpenMenu={onOpenMenu} />;
   if (isSticky) return <View style={[queueStyles.column, { height: item.height }]}>{content}</View>;
   return <QueueCell item={item}>{content}</QueueCell>;
-}
+}, arePropsEqual);
 
 function ItemContent({ item, onOpenMenu }: Omit<QueueListItemProps, 'isSticky'>) {
   if (item.type === 'currentTrack') return <CurrentTrack />;

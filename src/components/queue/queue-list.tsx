@@ -11,7 +11,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { LoadingState } from '@/components/loading-state';
-import type { QueueContents } from '@/queue/queue-contents';
+import type { RowListing } from '@/queue/queue-contents';
 import { useQueue } from '@/queue/queue-provider';
 import { groupBySection } from '@/queue/queue-sections';
 import { useSessionState } from '@/session/session-provider';
@@ -35,13 +35,13 @@ function GestureScrollView(props: ScrollViewProps) {
   );
 }
 
-export function QueueList({ contents }: { contents: QueueContents }) {
+export function QueueList({ listing }: { listing: RowListing }) {
   const queue = useQueue();
   const { fontScale } = useWindowDimensions();
   const hasCurrentTrack = useSessionState(({ nowPlaying }) => nowPlaying?.playState !== 'stopped');
   const [menuItem, setMenuItem] = useState<RowItem | SectionItem | null>(null);
   const heights = getItemHeights(fontScale);
-  const sections = groupBySection(contents);
+  const sections = groupBySection(listing);
   const latestItems = layOutItems(sections, hasCurrentTrack, heights);
   const motion = useDragMotion();
   const { listRef, onViewportLayout, onContentSizeChange } = motion;
@@ -65,6 +65,8 @@ export function QueueList({ contents }: { contents: QueueContents }) {
           )}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
+          // A change of scroll direction renders most of this distance in one task.
+          drawDistance={2 * heights.row}
           stickyHeaderIndices={stickyIndices}
           // It would scroll after a row that has been moved away from the top of the viewport.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -73,7 +75,7 @@ export function QueueList({ contents }: { contents: QueueContents }) {
           onContentSizeChange={onContentSizeChange}
           onEndReached={queue.loadMoreRows}
           onEndReachedThreshold={3}
-          ListFooterComponent={contents.isComplete ? null : LoadingState}
+          ListFooterComponent={listing.isComplete ? null : LoadingState}
         />
         <DragOverlay motion={motion} height={heights.row} />
       </View>

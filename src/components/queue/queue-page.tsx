@@ -2,10 +2,11 @@ import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
 import { PageHeader } from '@/components/page-header';
-import { useQueue, useQueueContents } from '@/queue/queue-provider';
+import { useDisplayedListing, useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 
 import { EmptyQueue } from './empty-queue';
@@ -50,12 +51,13 @@ export function QueuePage() {
 
 function QueuedTracks() {
   const queue = useQueue();
-  const { contents, error } = useQueueContents();
+  const listing = useDisplayedListing();
+  const error = useStore(queue.store, (state) => state.error);
   // Without a connection the banner explains the failure, and the last rows stay displayed.
   const isConnected = useSessionState(({ state }) => state === 'connected');
-  if (!contents || (error && isConnected)) {
+  if (!listing || (error && isConnected)) {
     return <PendingContents error={error} onRetry={queue.reloadContents} />;
   }
-  if (contents.rows.length === 0) return <EmptyQueue isHidden={!contents.isComplete} />;
-  return <QueueList contents={contents} />;
+  if (listing.rows.length === 0) return <EmptyQueue isHidden={!listing.isComplete} />;
+  return <QueueList listing={listing} />;
 }

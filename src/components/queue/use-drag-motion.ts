@@ -67,9 +67,9 @@ export function useDragMotion() {
   function settleInSlot(slot: DropSlot, onSettled: () => void) {
     origin.set(null);
     overlayTop.set(
-      withTiming(slot.top - scrollOffset.get(), { duration: ROW_ANIMATION_MS }, (isFinished) => {
+      withTiming(slot.top - scrollOffset.get(), { duration: ROW_ANIMATION_MS }, () => {
         'worklet';
-        if (isFinished) scheduleOnRN(onSettled);
+        scheduleOnRN(onSettled);
       }),
     );
   }

@@ -17,9 +17,22 @@ const MOVE_ICONS: Record<MoveDirection, IconName> = {
   end: 'arrow-down-circle-outline',
 };
 
+/** A hook of its own, so that a recycled cell does not translate them again. */
+function useActionLabels() {
+  const { t } = useTranslation();
+  return {
+    playNow: t('queue.actions.playNow'),
+    remove: t('queue.actions.remove'),
+    top: t('queue.actions.playNext'),
+    up: t('queue.move.up'),
+    down: t('queue.move.down'),
+    end: t('queue.move.end'),
+  };
+}
+
 /** The equivalents of a row's gestures, for its menu and for screen readers. */
 export function useRowActions({ row, isFirst, isLast }: Omit<RowItem, 'type'>): SheetAction[] {
-  const { t } = useTranslation();
+  const labels = useActionLabels();
   const queue = useQueue();
   const capabilities = useSessionState((state) => state.capabilities?.queue);
   const isEndListed = useStore(queue.store, ({ contents }) => contents?.isComplete);
@@ -30,20 +43,20 @@ export function useRowActions({ row, isFirst, isLast }: Omit<RowItem, 'type'>): 
     !isLast && isEndListed && 'end',
   ]);
   const moveActions = directions.map((direction) => ({
-    label: t(`queue.move.${direction}`),
+    label: labels[direction],
     icon: MOVE_ICONS[direction],
     onPress: () => queue.moveRow(row, direction),
   }));
 
   const actions: (SheetAction | false | undefined)[] = [
     capabilities?.canJump && {
-      label: t('queue.actions.playNow'),
+      label: labels.playNow,
       icon: 'play-outline',
       onPress: () => queue.playRow(row),
     },
     ...(capabilities?.canMove ? moveActions : []),
     capabilities?.canRemove && {
-      label: t('queue.actions.remove'),
+      label: labels.remove,
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () => queue.removeRow(row.key),

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 
-import { playImpactHaptic } from '@/components/haptics';
+import { playImpactHaptic, playSelectionHaptic } from '@/components/haptics';
 import { useQueue } from '@/queue/queue-provider';
 
 import { createDropMove, listDropSlots } from './drag-geometry';
@@ -13,10 +14,9 @@ import type { DragMotion } from './use-drag-motion';
 /** The result keeps its identity when `items` changes, so no cell renders again for it. */
 export function useRowDragController(items: QueueItem[], motion: DragMotion): RowDrag {
   const queue = useQueue();
-  const [store] = useState(() =>
-    createStore<RowDragState>(() => ({ overlayRow: null, drag: null })),
-  );
+  const [store] = useState(() => createStore<RowDragState>(() => ({ drag: null })));
   const [scrollGesture] = useState(() => Gesture.Native());
+  const activeHandlerTag = useSharedValue<number | null>(null);
   const latestItems = useRef(items);
   useLayoutEffect(() => {
     latestItems.current = items;
@@ -29,24 +29,46 @@ export function useRowDragController(items: QueueItem[], motion: DragMotion): Ro
     playImpactHaptic();
     motion.startMotion(item, listDropSlots(currentItems, item));
     store.setState({
-      overlayRow: item.row,
-      drag: { items: currentItems, item, targetIndex: item.index },
+      drag: {
+        items: currentItems,
+        item,
+        targetIndex: item.index,
+        minTargetIndex: item.index,
+        maxTargetIndex: item.index,
+      },
     });
+  }
+
+  function setTargetIndex(targetIndex: number) {
+    const { drag } = store.getState();
+    if (!drag || drag.targetIndex === targetIndex) return;
+    playSelectionHaptic();
+    const minTargetIndex = Math.min(drag.minTargetIndex, targetIndex);
+    const maxTargetIndex = Math.max(drag.maxTargetIndex, targetIndex);
+    store.setState({ drag: { ...drag, targetIndex, minTargetIndex, maxTargetIndex } });
   }
 
   function endDrag(isCompleted: boolean) {
-    const { drag, overlayRow } = store.getState();
-    if (!drag || !overlayRow) return;
+    const { drag } = store.getState();
+    if (!drag) return;
     const slot = (isCompleted ? motion.findTargetSlot() : undefined) ?? drag.item;
-    if (slot.index !== drag.item.index) {
-      playImpactHaptic();
-      void queue.moveRows(createDropMove(drag.items, overlayRow, slot.index));
-    }
-    store.setState({ drag: null });
+    playImpactHaptic();
+    setTargetIndex(slot.index);
     motion.settleInSlot(slot, () => {
-      if (!store.getState().drag) store.setState({ overlayRow: null });
+      if (slot.index !== drag.item.index) {
+        void queue.moveRows(createDropMove(drag.items, drag.item.row, slot.index));
+      }
+      store.setState({ drag: null });
     });
   }
 
-  return { store, scrollGesture, translationY: motion.translationY, startDrag, endDrag };
+  return {
+    store,
+    scrollGesture,
+    activeHandlerTag,
+    translationY: motion.translationY,
+    startDrag,
+    setTargetIndex,
+    endDrag,
+  };
 }

@@ -5,7 +5,7 @@ import { waitForPromise } from '@dev/testing/wait-until';
 import { startQueueApp, UP_NEXT_PROFILES } from './start-queue-app';
 
 const ROW_MISSING = 'That’s no longer in the queue, so nothing was changed.';
-const REPAIRED = 'The queue changed at the same moment. Divan has put it right.';
+const REPAIRED = 'The queue changed at the same moment, so Divan corrected your edit.';
 
 describe.each(UP_NEXT_PROFILES)('editing on %s', (profile) => {
   test('displays an edit before the player has it', async () => {

@@ -161,6 +161,22 @@ test('expires the steps after five minutes', async () => {
   expect(app.queue.undoStore.getState().steps).toEqual([]);
 });
 
+test('offers Undo when the reply to a clear is lost', async () => {
+  const app = await startQueueApp('owntone', 'ABC');
+  app.player.faults.dropReply('command=clear', { times: 1 });
+  await waitForPromise(app.queue.clearQueue());
+  expect(app.getPlayerQueue()).toBe('A|');
+  await app.pressNoticeAction();
+  expect(app.getPlayerQueue()).toBe('A|BC');
+});
+
+test('discards the steps when the player restarts', async () => {
+  const app = await startQueueApp('itunes12', 'ABC');
+  await waitForPromise(app.playTitles('X'));
+  await waitForPromise(app.player.restart());
+  await waitUntil(() => expect(app.queue.undoStore.getState().steps).toEqual([]));
+});
+
 test('sends nothing to another server', async () => {
   const app = await startQueueApp('itunes12', 'ABC');
   await waitForPromise(app.playTitles('X'));
