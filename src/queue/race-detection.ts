@@ -62,14 +62,13 @@ export function classifyRemoval(
   // In an incomplete listing, a duplicate can follow in the place of the removed row.
   if (startsAsExpected && !(isUnchanged && isComplete)) return { type: 'applied' };
 
-  const appliedCount = countDifferences(expected, after);
-  const removedRow = position <= after.length ? findRemovedRow(before, after, position) : undefined;
   // Two remotes that remove the same row look like two that remove adjacent rows: one difference
-  // explains either. Assuming the former never loses a track.
-  if (
-    removedRow &&
-    (removedRow.differenceCount < appliedCount || removedRow.differenceCount <= 1)
-  ) {
+  // explains either. A minimum of 2 selects the former, which never loses a track.
+  const appliedCount = Math.max(countDifferences(expected, after), 2);
+  // A player ignores a position past the end.
+  const ignoredCount = position >= after.length ? countDifferences(before, after) : Infinity;
+  const removedRow = position <= after.length ? findRemovedRow(before, after, position) : undefined;
+  if (removedRow && removedRow.differenceCount < Math.min(appliedCount, ignoredCount)) {
     return { type: 'misapplied', removedPosition: removedRow.position };
   }
   const isStillQueued = [...matchInAnyOrder(before, after).values()].includes(position);

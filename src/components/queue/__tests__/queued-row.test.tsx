@@ -12,6 +12,7 @@ import { SettingsProvider } from '@/settings/settings-provider';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 jest.mock('@/components/artwork/artwork', () => ({ Artwork: () => null }));
+jest.mock('@/components/icon', () => ({ Icon: () => null }));
 
 const row = { key: 'row-1', title: 'Mudflats', artist: '', durationMs: 0 };
 const UP_NEXT = { canJump: true, canMove: true, canRemove: true };
