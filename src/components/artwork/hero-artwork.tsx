@@ -15,7 +15,7 @@ export interface HeroArtworkProps extends CoverProps {
   width: number;
   /** Includes the top inset, which the artwork runs under. */
   height: number;
-  /** The bottom part that fades into the page. Text may overlap its last quarter. */
+  /** The bottom part that fades into the page. Text may overlap its last tenth. */
   fadeHeight?: number;
   /** Reduces the cover to a wash of its colours, as a backdrop on a wide screen. */
   isBlurred?: boolean;
