@@ -1,0 +1,157 @@
+import once from 'lodash/once';
+import range from 'lodash/range';
+
+import { createLibrary } from '@dev/fake-player/library/create-library';
+import { generateLibrary } from '@dev/fake-player/library/generate-library';
+
+import {
+  getLetterPoint,
+  getRow,
+  getSearchField,
+  listVisibleTitles,
+  pressLetter,
+  scrollList,
+  waitForTitles,
+} from './library-actions';
+import { dragPointer, getButton, openScreen, setNetworkType } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const PAGE_REQUEST = /\/items\?.*index=(\d*00|0)-\d*99\b/;
+const getLargeLibrary = once(() => generateLibrary({ seed: 1, trackCount: 100_000 }));
+
+function listPageOffsets(player) {
+  return player.getRequests(PAGE_REQUEST).map(({ target }) => Number(PAGE_REQUEST.exec(target)[1]));
+}
+
+test.describe('with 100,000 songs', () => {
+  let player;
+
+  test.beforeEach(async ({ page, launchApp }) => {
+    const library = getLargeLibrary();
+    player = await launchApp({ library, album: library.tracks[0].album });
+    await openScreen(page, 'Songs');
+    await waitForTitles(page, /^A/);
+  });
+
+  test('the first rows need one page', () => {
+    expect(listPageOffsets(player)).toEqual([0]);
+  });
+
+  test('a jump to W loads no page in between', async ({ page }) => {
+    await pressLetter(page, 'W');
+    await waitForTitles(page, /^W/);
+    const letterIndex = player.getTracks().filter(({ title }) => title < 'W').length;
+    expect(listPageOffsets(player).filter((offset) => offset <= letterIndex - 200)).toEqual([0]);
+  });
+
+  test('a drag on the rail ends at the letter under the finger', async ({ page }) => {
+    await dragPointer(page, await getLetterPoint(page, 'C'), await getLetterPoint(page, 'Q'));
+    expect(await waitForTitles(page, /^Q/)).toContain('Quick Almanac');
+  });
+
+  test('the rail steps through the letters without a pointer', async ({ page }) => {
+    const rail = page.getByRole('slider', { name: 'Jump to letter' });
+    await rail.press('ArrowDown');
+    await waitForTitles(page, /^B/);
+    await expect(rail).toHaveAttribute('aria-valuetext', 'B');
+  });
+
+  test('a page that failed can be retried', async ({ page }) => {
+    const removeFault = player.faults.replaceReply(PAGE_REQUEST, { status: 500 });
+    await pressLetter(page, 'W');
+    await expect(page.getByText('Couldn’t load this part of the list.')).toBeVisible();
+    removeFault();
+    await getButton(page, 'Retry').click();
+    await waitForTitles(page, /^W/);
+  });
+
+  test('Pause is sent while lists and covers are stalled', async ({ page }) => {
+    player.faults.stall('/artwork');
+    await pressLetter(page, 'M');
+    await waitForTitles(page, /^M/);
+    player.faults.stall(PAGE_REQUEST);
+    const pageCount = listPageOffsets(player).length;
+    await pressLetter(page, 'W');
+    await expect.poll(() => listPageOffsets(player).length).toBeGreaterThan(pageCount);
+
+    await getButton(page, 'Pause').click();
+
+    // A command that waited behind a transfer would arrive only after that one's 10 s timeout.
+    await expect.poll(() => player.getPlayback().state, { timeout: 5000 }).toBe('paused');
+    expect(await listVisibleTitles(page)).toEqual([]);
+  });
+
+  test('a section reopens at its position with no answer from the player', async ({ page }) => {
+    await openScreen(page, 'Artists');
+    await pressLetter(page, 'W');
+    await waitForTitles(page, /^W/);
+    await scrollList(page, 1000);
+    const titles = await waitForTitles(page);
+    await openScreen(page, 'Songs');
+    player.faults.stall('/databases');
+    await openScreen(page, 'Artists');
+    await expect.poll(() => listVisibleTitles(page)).toEqual(titles);
+  });
+
+  test('going back from a detail restores the position', async ({ page }) => {
+    await openScreen(page, 'Artists');
+    await pressLetter(page, 'W');
+    const titles = await waitForTitles(page, /^W/);
+    await getRow(page, titles[2]).click();
+    await expect(page.getByText(/^40 songs/)).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect.poll(() => listVisibleTitles(page)).toEqual(titles);
+  });
+
+  test('the position survives a restart of the player', async ({ page }) => {
+    await pressLetter(page, 'W');
+    const titles = await waitForTitles(page, /^W/);
+    const pageCount = listPageOffsets(player).length;
+    await player.restart();
+    await expect.poll(() => listPageOffsets(player).length).toBeGreaterThan(pageCount);
+    expect(await waitForTitles(page)).toEqual(titles);
+  });
+
+  test('a typed search survives a reconnect', async ({ page }) => {
+    await getButton(page, 'Search').click();
+    await getSearchField(page).fill('zinc zephyr');
+    const titles = await waitForTitles(page);
+    await setNetworkType(page, 'none');
+    await expect(getRow(page, titles[0])).toBeDisabled();
+    await setNetworkType(page, 'wifi');
+    await expect(getRow(page, titles[0])).toBeEnabled();
+    await expect(getSearchField(page)).toHaveValue('zinc zephyr');
+  });
+});
+
+test('scrolling up from a jump skips no row when the window grows', async ({ page, launchApp }) => {
+  const tracks = [
+    ...range(1000, 3000).map((number) => ({ title: `Song ${number}` })),
+    ...range(30).map(() => ({ title: 'Zebra' })),
+  ];
+  await launchApp({ library: createLibrary(tracks), album: null, path: '/library/songs' });
+  await pressLetter(page, 'Z');
+  await waitForTitles(page, /^Z/);
+  const firstNumbers = [];
+  for (let step = 0; step < 6; step++) {
+    await scrollList(page, -4000);
+    const [firstTitle] = await waitForTitles(page, new RegExp(`^Song (?!${firstNumbers.at(-1)})`));
+    firstNumbers.push(Number(firstTitle.replace('Song ', '')));
+  }
+  const distances = firstNumbers.slice(1).map((number, index) => firstNumbers[index] - number);
+  expect(Math.max(...distances) - Math.min(...distances)).toBeLessThanOrEqual(1);
+});
+
+test('browses and searches 1,000,000 songs', async ({ page, launchApp }) => {
+  test.slow();
+  const library = generateLibrary({ seed: 2, trackCount: 1_000_000 });
+  const player = await launchApp({ library, album: null, path: '/library/songs' });
+  await waitForTitles(page, /^A/);
+  await pressLetter(page, 'Z');
+  await waitForTitles(page, /^Z/);
+  await getButton(page, 'Search').click();
+  await getSearchField(page).fill('zinc zephyr june');
+  const [title] = await waitForTitles(page, /June$/);
+  await getRow(page, title).click();
+  await expect.poll(() => player.getPlayback().title, { timeout: 60_000 }).toBe(title);
+});
