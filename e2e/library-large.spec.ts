@@ -1,8 +1,10 @@
 import once from 'lodash/once';
 import range from 'lodash/range';
 
+import { GROWTH_LINE_COUNT } from '@/library/line-window';
 import { createLibrary } from '@dev/fake-player/library/create-library';
 import { generateLibrary } from '@dev/fake-player/library/generate-library';
+import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
 import {
   getLetterPoint,
@@ -103,6 +105,13 @@ test.describe('with 100,000 songs', () => {
     await expect.poll(() => listVisibleTitles(page)).toEqual(titles);
   });
 
+  test('the position survives turning the phone', async ({ page }) => {
+    await pressLetter(page, 'W');
+    await waitForTitles(page, /^W/);
+    await page.setViewportSize(SCREEN_SIZES.phoneLandscape);
+    expect(await waitForTitles(page, /^W/)).toContain('Wild Almanac');
+  });
+
   test('the position survives a restart of the player', async ({ page }) => {
     await pressLetter(page, 'W');
     const titles = await waitForTitles(page, /^W/);
@@ -124,22 +133,24 @@ test.describe('with 100,000 songs', () => {
   });
 });
 
-test('scrolling up from a jump skips no row when the window grows', async ({ page, launchApp }) => {
-  const tracks = [
-    ...range(1000, 3000).map((number) => ({ title: `Song ${number}` })),
-    ...range(30).map(() => ({ title: 'Zebra' })),
+test('scrolling up past the start of the window skips no row', async ({ page, launchApp }) => {
+  const titles = [
+    ...range(1000, 9000).map((number) => `Song ${number}`),
+    ...range(30).map(() => 'Zebra'),
   ];
-  await launchApp({ library: createLibrary(tracks), album: null, path: '/library/songs' });
+  const library = createLibrary(titles.map((title) => ({ title })));
+  await launchApp({ library, album: null, path: '/library/songs' });
+  const firstRow = await getRow(page, 'Song 1000').boundingBox();
+  const rowHeight = (await getRow(page, 'Song 1001').boundingBox()).y - firstRow.y;
   await pressLetter(page, 'Z');
   await waitForTitles(page, /^Z/);
-  const firstNumbers = [];
-  for (let step = 0; step < 6; step++) {
-    await scrollList(page, -4000);
-    const [firstTitle] = await waitForTitles(page, new RegExp(`^Song (?!${firstNumbers.at(-1)})`));
-    firstNumbers.push(Number(firstTitle.replace('Song ', '')));
+
+  let expectedNumber = 9000;
+  for (const rowCount of [GROWTH_LINE_COUNT - 50, 40, 400]) {
+    await scrollList(page, -rowCount * rowHeight);
+    expectedNumber -= rowCount;
+    await waitForTitles(page, new RegExp(`^Song ${expectedNumber}$`));
   }
-  const distances = firstNumbers.slice(1).map((number, index) => firstNumbers[index] - number);
-  expect(Math.max(...distances) - Math.min(...distances)).toBeLessThanOrEqual(1);
 });
 
 test('browses and searches 1,000,000 songs', async ({ page, launchApp }) => {

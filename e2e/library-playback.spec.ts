@@ -38,6 +38,7 @@ test('plays something from each of the 14 sections', async ({ page, launchApp })
       await openScreen(page, section);
       for (const title of titles) await getRow(page, title).click();
       await waitForPlayback(player, { track });
+      for (let depth = 1; depth < titles.length; depth++) await getButton(page, 'Back').click();
     });
   }
 });

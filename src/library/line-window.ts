@@ -8,15 +8,14 @@ export interface LineWindow {
   end: number;
 }
 
-/** FlashList replaces its initial size estimate in only the first 250 layouts at once. */
-const LEADING_LINE_COUNT = 200;
-const GROWTH_LINE_COUNT = 1000;
-const MAX_LINE_COUNT = 5000;
+/** Moving the start renders every visible line again, so it must be rare. */
+export const GROWTH_LINE_COUNT = 2000;
+const MAX_LINE_COUNT = 12_000;
 /** The window grows when the first visible line comes this close to one of its ends. */
 const EDGE_LINE_COUNT = 80;
 
 export function createLineWindow(lineIndex: number): LineWindow {
-  return { start: Math.max(0, lineIndex - LEADING_LINE_COUNT), end: lineIndex + GROWTH_LINE_COUNT };
+  return { start: Math.max(0, lineIndex - GROWTH_LINE_COUNT), end: lineIndex + GROWTH_LINE_COUNT };
 }
 
 /** Returns `lineWindow` itself while `lineIndex` is far from both of its ends. */

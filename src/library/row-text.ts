@@ -48,9 +48,9 @@ function listCollectionFacts(t: TFunction, collection: Collection): Fact[] {
   const { type, subtitle, itemCount, childCount } = collection;
   const { itemUnit, childUnit } = COLLECTION_TRAITS[type];
   if (subtitle && (type === 'album' || type === 'mix')) return [subtitle];
+  if (childUnit && childCount) return [t(`library.counts.${childUnit}`, { count: childCount })];
   return [
     type !== 'tvSeason' && subtitle,
-    childUnit && childCount && t(`library.counts.${childUnit}`, { count: childCount }),
     itemCount !== null && t(`library.counts.${itemUnit}`, { count: itemCount }),
   ];
 }

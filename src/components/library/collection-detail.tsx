@@ -23,12 +23,12 @@ interface CollectionDetailProps {
 export function CollectionDetail({ collection, positionKey }: CollectionDetailProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { solidBarOffset } = useHeroLayout();
+  const { isWide, solidBarOffset } = useHeroLayout();
   const [isBarSolid, setIsBarSolid] = useState(false);
 
   return (
     <>
-      <DetailBar title={getRowTitle(t, collection)} isSolid={isBarSolid} />
+      <DetailBar title={getRowTitle(t, collection)} isSolid={isBarSolid} isOverArtwork={!isWide} />
       <PagedList
         blocks={listDetailBlocks(collection)}
         positionKey={positionKey}

@@ -9,8 +9,14 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 export const DETAIL_BAR_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.sm;
 
+interface DetailBarProps {
+  title: string;
+  isSolid: boolean;
+  isOverArtwork: boolean;
+}
+
 /** A back button that floats on the hero, and becomes a titled bar once the hero has left. */
-export function DetailBar({ title, isSolid }: { title: string; isSolid: boolean }) {
+export function DetailBar({ title, isSolid, isOverArtwork }: DetailBarProps) {
   const { colors, motionScale } = useTheme();
   const insets = useSafeAreaInsets();
   const backdropStyle = {
@@ -31,7 +37,7 @@ export function DetailBar({ title, isSolid }: { title: string; isSolid: boolean 
         </ThemedText>
       </Animated.View>
       <View style={styles.backButton}>
-        <NavigationButton type="back" tone={isSolid ? 'tonal' : 'overlay'} />
+        <NavigationButton type="back" tone={isOverArtwork && !isSolid ? 'overlay' : 'tonal'} />
       </View>
     </View>
   );

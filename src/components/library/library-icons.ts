@@ -26,7 +26,7 @@ export const SECTION_ICONS: Record<LibrarySection, FilledIconName> = {
   audiobooks: 'book',
 };
 
-const ROW_ICONS: Record<CollectionType | MediaKind, FilledIconName> = {
+export const ROW_ICONS: Record<CollectionType | MediaKind, FilledIconName> = {
   song: SECTION_ICONS.songs,
   album: SECTION_ICONS.songs,
   artist: SECTION_ICONS.artists,

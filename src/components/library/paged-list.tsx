@@ -94,7 +94,8 @@ export function PagedList(props: PagedListProps) {
   return (
     <View style={styles.frame}>
       <WindowedList
-        key={[jumpCount, isEmpty, ...columnCounts].join()}
+        // Each of these invalidates the line offsets, so the list starts again from its position.
+        key={[jumpCount, isEmpty, contentWidth, ...columnCounts].join()}
         lineCount={countLines(layouts)}
         getInitialViewport={() => getViewport(layouts)}
         getLineType={getLineType}

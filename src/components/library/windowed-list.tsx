@@ -7,6 +7,8 @@ import { clampLineWindow, createLineWindow, extendLineWindow } from '@/library/l
 import { SPACING } from '@/theme/tokens';
 
 const DRAW_DISTANCE = 250;
+/** FlashList guesses the size of its first lines, and gives later ones the measured average. */
+const INITIAL_LINE_COUNT = 100;
 
 export interface Viewport {
   firstLineIndex: number;
@@ -43,6 +45,7 @@ export function WindowedList({
   const [isPositioned, setIsPositioned] = useState(
     initial.firstLineIndex === 0 && initial.scrollOffset <= 0,
   );
+  const [isMeasured, setIsMeasured] = useState(false);
   const { start, end } = clampLineWindow(lineWindow, lineCount);
 
   // `initialScrollIndex` leaves a gap after the initial line in FlashList 2.0.
@@ -69,6 +72,7 @@ export function WindowedList({
   }
 
   function handleLayoutCommit() {
+    setIsMeasured(true);
     if (isPositioned) reportViewport();
     else if (listRef.current?.getAbsoluteLastScrollOffset()) setIsPositioned(true);
   }
@@ -76,7 +80,7 @@ export function WindowedList({
   return (
     <FlashList
       ref={listRef}
-      data={range(start, end)}
+      data={range(start, isMeasured ? end : Math.min(end, start + INITIAL_LINE_COUNT))}
       keyExtractor={String}
       getItemType={getLineType}
       renderItem={({ item }) => renderLine(item, isPositioned)}

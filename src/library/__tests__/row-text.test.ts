@@ -34,11 +34,7 @@ it.each([
     'tvSeason',
   ],
   ['3 min · Played', createItem({ kind: 'movie', year: 0, hasBeenPlayed: true }), undefined],
-  [
-    '1 album · 1,200 songs',
-    createCollection('artist', { childCount: 1, itemCount: 1200 }),
-    undefined,
-  ],
+  ['1 album', createCollection('artist', { childCount: 1, itemCount: 1200 }), undefined],
   ['0 songs', createCollection('playlist', { itemCount: 0 }), undefined],
   ['', createCollection('genre'), undefined],
 ])('captions a row "%s"', (expected, row, parentType) => {
