@@ -6,7 +6,7 @@ import { Artwork } from '@/components/artwork/artwork';
 import { ListRow } from '@/components/list-row';
 import { ThemedText } from '@/components/themed-text';
 import type { QueueRow } from '@/queue/queue-contents';
-import { useQueue, useQueueContents } from '@/queue/queue-provider';
+import { useDisplayedListing, useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
@@ -17,7 +17,7 @@ const PREVIEW_HEIGHT = 90;
 
 /** The next few tracks, side by side. */
 export function QueuePreview({ columnCount }: { columnCount: number }) {
-  const rows = useQueueContents().contents?.rows ?? [];
+  const rows = useDisplayedListing()?.rows ?? [];
   const title = useQueueShortcut()?.label;
   if (!title) return null;
   if (rows.length === 0) return <View style={styles.preview} />;
