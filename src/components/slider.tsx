@@ -34,10 +34,10 @@ interface SliderProps extends Omit<SliderRange, 'limit'> {
   disabled?: boolean;
   /** The text of the drag bubble and for screen readers. */
   formatValue(value: number): string;
-  /** Called with each whole value during a drag. */
-  onChange?(value: number): void;
-  /** Called with a whole value on release, tap or step. Update `value` in the same call. */
-  onCommit(value: number): void;
+  /** Called with each whole value of a drag, and on a tap or step. */
+  onChange?(value: number, previousValue: number): void;
+  /** Called on release, tap or step. One of the two callbacks must update `value` synchronously. */
+  onCommit?(value: number): void;
 }
 
 export function Slider(props: SliderProps) {
@@ -47,20 +47,25 @@ export function Slider(props: SliderProps) {
   const [{ width: trackWidth }, onLayout] = useLayoutSize();
   const [drag, setDrag] = useState<{ value: number | null }>({ value: null });
 
+  function applyValue(newValue: number) {
+    onChange?.(newValue, value);
+    onCommit?.(newValue);
+  }
+
   const { gesture, dragValue } = useSliderGesture({
     value,
     range,
     trackWidth,
     isEnabled: !disabled,
-    onDrag(newValue) {
+    onDrag(newValue, previousValue) {
       setDrag({ value: newValue });
-      onChange?.(newValue);
+      onChange?.(newValue, previousValue);
     },
     onDragEnd(finalValue) {
-      if (finalValue !== null) onCommit(finalValue);
+      if (finalValue !== null) onCommit?.(finalValue);
       setDrag({ value: null });
     },
-    onTap: (positionFraction) => onCommit(getTapValue(value, positionFraction, range)),
+    onTap: (positionFraction) => applyValue(getTapValue(value, positionFraction, range)),
   });
 
   // The thumb is released after the render that brings the committed value, or it would jump back.
@@ -75,7 +80,7 @@ export function Slider(props: SliderProps) {
 
   function stepValue(actionOrKey: string) {
     const direction = STEP_DIRECTIONS[actionOrKey];
-    if (direction && !disabled) onCommit(getSteppedValue(value, direction, range));
+    if (direction && !disabled) applyValue(getSteppedValue(value, direction, range));
   }
 
   const fillStyle = { backgroundColor: colors.primary };

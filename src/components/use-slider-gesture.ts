@@ -10,7 +10,7 @@ interface SliderGestureOptions {
   trackWidth: number;
   isEnabled: boolean;
   /** Called when the rounded value changes. */
-  onDrag(value: number): void;
+  onDrag(value: number, previousValue: number): void;
   /** `value` is null when the system cancelled the drag. */
   onDragEnd(value: number | null): void;
   onTap(positionFraction: number): void;
@@ -38,7 +38,7 @@ export function useSliderGesture(options: SliderGestureOptions) {
       const newValue = getDragValue(touch, range);
       dragValue.set(newValue);
       if (Math.round(newValue) !== Math.round(previousValue)) {
-        scheduleOnRN(onDrag, Math.round(newValue));
+        scheduleOnRN(onDrag, Math.round(newValue), Math.round(previousValue));
       }
     })
     .onEnd((_event, isReleased) => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,17 +27,6 @@ export function VolumeSlider(props: VolumeSliderProps) {
   const { label, volume, limit, disabled, leading, onChange } = props;
   const { t } = useTranslation();
   const formatLevel = (level: number) => t('speakers.level', { level });
-  const dragVolume = useRef<number | null>(null);
-
-  function handleDrag(newVolume: number) {
-    onChange(newVolume, dragVolume.current ?? volume ?? 0);
-    dragVolume.current = newVolume;
-  }
-
-  function handleCommit(newVolume: number) {
-    handleDrag(newVolume);
-    dragVolume.current = null;
-  }
 
   return (
     <View style={styles.row}>
@@ -52,8 +41,7 @@ export function VolumeSlider(props: VolumeSliderProps) {
           mode="relative"
           disabled={disabled || volume === null}
           formatValue={formatLevel}
-          onChange={handleDrag}
-          onCommit={handleCommit}
+          onChange={onChange}
         />
       </View>
       <ThemedText
