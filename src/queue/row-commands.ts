@@ -9,7 +9,7 @@ import without from 'lodash/without';
 
 import type { QueueAccess } from './queue-access';
 import { findPosition, listItemIds, type QueueRow, toItemList } from './queue-contents';
-import { applyInsertion, type Insertion, locateRows, planRowMoves } from './queue-edits';
+import { applyInsertion, createMove, type Insertion, planRowMoves } from './queue-edits';
 import { classifyMove, classifyRemoval } from './race-detection';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -129,7 +129,7 @@ export function removeRow(access: QueueAccess, row: QueueRow): Promise<EditOutco
     const removedRows = before.rows.slice(removedPosition - 1, removedPosition);
     access.publishContents(after, differenceBy(before.rows, removedRows, 'key'));
     if (result.type === 'applied') return true;
-    await insertRows(access, locateRows(before.rows, removedRows));
+    await insertRows(access, createMove(access.contents.rows, removedRows, position - 1));
     return false;
   });
 }

@@ -39,11 +39,11 @@ export function DragHandle({ rowKey, isEnabled, onActiveChange, children }: Drag
       if (activeHandlerTag.get() !== event.handlerTag) return;
       translationY.set(event.absoluteY - touch.get().startY);
     })
-    .onEnd((event, isCompleted) => {
+    .onEnd((event, isSuccessful) => {
       if (activeHandlerTag.get() !== event.handlerTag) return;
       activeHandlerTag.set(null);
       scheduleOnRN(onActiveChange, false);
-      scheduleOnRN(endDrag, isCompleted);
+      scheduleOnRN(endDrag, isSuccessful);
     });
 
   return (

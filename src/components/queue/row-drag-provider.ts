@@ -31,8 +31,8 @@ export interface RowDrag {
   translationY: SharedValue<number>;
   startDrag(rowKey: string): void;
   setTargetIndex(targetIndex: number): void;
-  /** `isCompleted` is false when the system cancelled the gesture. */
-  endDrag(isCompleted: boolean): void;
+  /** `isSuccessful` is false when the system cancelled the gesture. */
+  endDrag(isSuccessful: boolean): void;
 }
 
 export const [RowDragProvider, useRowDrag] = createRequiredContext<RowDrag>('RowDrag');

@@ -57,10 +57,10 @@ export function SwipeToRemove({ rowKey, isEnabled, onActiveChange, children }: S
       distance.set(newDistance);
       if (isPastThreshold !== wasPastThreshold) scheduleOnRN(playSelectionHaptic);
     })
-    .onEnd((event, isCompleted) => {
+    .onEnd((event, isSuccessful) => {
       scheduleOnRN(onActiveChange, false);
       const threshold = -event.velocityX > FLING_VELOCITY ? REMOVE_DISTANCE / 2 : REMOVE_DISTANCE;
-      if (!isCompleted || distance.get() < threshold) return distance.set(withTiming(0, TIMING));
+      if (!isSuccessful || distance.get() < threshold) return distance.set(withTiming(0, TIMING));
       const key = swipedKey.get();
       scheduleOnRN(playImpactHaptic);
       distance.set(withTiming(MAX_CONTENT_WIDTH, TIMING, () => scheduleOnRN(removeRow, key)));

@@ -48,10 +48,10 @@ export function useRowDragController(items: QueueItem[], motion: DragMotion): Ro
     store.setState({ drag: { ...drag, targetIndex, minTargetIndex, maxTargetIndex } });
   }
 
-  function endDrag(isCompleted: boolean) {
+  function endDrag(isSuccessful: boolean) {
     const { drag } = store.getState();
     if (!drag) return;
-    const slot = (isCompleted ? motion.findTargetSlot() : undefined) ?? drag.item;
+    const slot = (isSuccessful ? motion.findTargetSlot() : undefined) ?? drag.item;
     playImpactHaptic();
     setTargetIndex(slot.index);
     motion.settleInSlot(slot, () => {
