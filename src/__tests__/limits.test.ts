@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
 
 import { encodeElement } from '@/dmap/encode-element';
-import { startTestApp } from '@dev/testing/test-app';
+import { startSimulatedApp, startTestApp } from '@dev/testing/test-app';
 import { addCleanup } from '@dev/testing/test-cleanup';
-import { waitUntil } from '@dev/testing/wait-until';
+import { waitForPromise, waitUntil } from '@dev/testing/wait-until';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -31,6 +31,20 @@ it('fails a command after 10 s', async () => {
     await Promise.all([client.setShuffle(true), jest.advanceTimersByTimeAsync(10_000)]);
   }
   await expectFailure(app, sendStalledCommand, 'timeout');
+});
+
+it('fails a list after 10 s without a byte', async () => {
+  const { player, services } = await startSimulatedApp();
+  const [library] = await waitForPromise(
+    services.session.runOperation((client) => client.getLibraries()),
+  );
+  const query = { type: 'section', libraryId: library.id, section: 'composers', order: 'name' };
+  player.faults.stall('/browse/composers');
+  const outcome = services.session
+    .runOperation((client) => client.getPage(query, { offset: 0 }))
+    .catch((error) => error.code);
+  await jest.advanceTimersByTimeAsync(11_000);
+  expect(await outcome).toBe('timeout');
 });
 
 it('fails a reply over 64 MB', async () => {
