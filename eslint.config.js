@@ -66,6 +66,15 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': ['error', { allow: ['buffer'] }],
       // These exist in the browser preview or under Node, and not under Hermes.
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', 'crypto'],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toSpliced', 'throwIfAborted', 'withResolvers'].map((property) => ({
+          property,
+        })),
+        ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'import/no-restricted-paths': [
         'error',
         {
