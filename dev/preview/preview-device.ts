@@ -49,6 +49,7 @@ export function createPreview() {
       deviceName: 'Preview phone',
       getLanguageTags: () => [...navigator.languages],
       getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+      setColorScheme: noop,
       shareText: async (text) => alert(text),
       openAppSettings: async () => alert('A phone opens its system settings here.'),
     },

@@ -73,6 +73,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
       deviceName: 'Test phone',
       getLanguageTags: () => ['en-US'],
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+      setColorScheme: jest.fn(),
       shareText: jest.fn(async () => {}),
       openAppSettings: jest.fn(async () => {}),
     },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme-provider';
@@ -7,6 +7,9 @@ import { CORNERS, SPACING } from '@/theme/tokens';
 import { Dialog, type DialogProps } from './dialog';
 import { Spinner } from './spinner';
 import { ThemedText } from './themed-text';
+
+/** Android shows no keyboard for a field that is focused before the dialog's window is. */
+const FOCUS_DELAY_MS = 100;
 
 interface TextInputDialogProps extends Pick<
   DialogProps,
@@ -27,11 +30,17 @@ export function TextInputDialog({
   ...dialogProps
 }: TextInputDialogProps) {
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const canSubmit = text.trim() !== '' && !isSubmitting;
   const accentColor = errorMessage ? 'error' : 'primary';
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function changeText(newText: string) {
     setText(newText);
@@ -54,7 +63,7 @@ export function TextInputDialog({
           {fieldLabel}
         </ThemedText>
         <TextInput
-          autoFocus
+          ref={inputRef}
           selectTextOnFocus
           aria-label={fieldLabel}
           value={text}

@@ -8,6 +8,8 @@ export interface System {
   getLanguageTags(): string[];
   /** Cryptographically secure. */
   getRandomBytes(byteCount: number): Uint8Array;
+  /** Sets the scheme of what the system draws for the app, such as the keyboard. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<void>;
   /** Opens Divan's page in the system settings. */

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 
 import type { System } from '@/device/system';
 
@@ -14,6 +14,8 @@ export function createNativeSystem(): System {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     // expo-crypto's getRandomBytes can fall back to Math.random in a development build.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     async shareText(text) {
       await Share.share({ message: text });
     },

@@ -3,14 +3,18 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useDevice } from '@/device/device-provider';
 import { useSetting } from '@/settings/settings-provider';
 import { ThemeProvider, useTheme } from '@/theme/theme-provider';
 
 /** Applies the theme setting to the app and to the system's bars and window. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const { system } = useDevice();
   const [preference] = useSetting('theme');
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => system.setColorScheme(preference), [system, preference]);
 
   return (
     <ThemeProvider isDark={scheme === 'dark'}>
