@@ -131,6 +131,19 @@ test('a list that failed to load can be retried', async ({ page, launchApp }) =>
   await expect(getRow(page, 'Azotea')).toBeVisible();
 });
 
+test('a detail that failed to load says so and is requested only once', async ({
+  page,
+  launchApp,
+}) => {
+  const albumItemsRequest = /\/items\?.*songalbumid:/;
+  const player = await launchApp({ path: '/library/albums' });
+  player.faults.replaceReply(albumItemsRequest, { status: 500 });
+  await getRow(page, 'Azotea').click();
+  await expect(getHeading(page, 'Couldn’t load this')).toBeVisible();
+  await getButton(page, 'Back').click();
+  expect(player.getRequests(albumItemsRequest)).toHaveLength(1);
+});
+
 test('offline, a section that was open before still shows its rows', async ({
   page,
   launchApp,

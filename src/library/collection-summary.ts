@@ -8,7 +8,7 @@ import type { CollectionRef, CollectionType, ListQuery, MediaItem, Page } from '
 import { COLLECTION_TRAITS } from './collection-traits';
 import { formatRunningTime, joinFacts } from './row-text';
 
-const TYPES_WITH_CREATOR: CollectionType[] = [
+export const TYPES_WITH_CREATOR: CollectionType[] = [
   'album',
   'tvSeason',
   'podcast',
@@ -43,12 +43,13 @@ export function summarizeCollection(
   const items = rows.filter((row) => row.type === 'item');
   const unit = type === 'playlistFolder' ? 'playlists' : COLLECTION_TRAITS[type].itemUnit;
   const creator = findSharedValue(items.map((item) => item.albumArtist || item.artist));
+  const hasRunningTime = type !== 'radioGenre' && items.length === totalCount;
   return {
     creator: (TYPES_WITH_CREATOR.includes(type) && creator) || '',
     facts: joinFacts([
       type === 'album' && findSharedValue(items.map(({ year }) => year)),
       t(`library.counts.${unit}`, { count: totalCount }),
-      items.length === totalCount && formatRunningTime(t, sumBy(items, 'durationMs')),
+      hasRunningTime && formatRunningTime(t, sumBy(items, 'durationMs')),
     ]),
     artwork: items.find(({ artwork }) => artwork)?.artwork ?? null,
     firstItem: items[0],

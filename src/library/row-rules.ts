@@ -54,10 +54,8 @@ export function getPlayTarget(row: LibraryRow, context?: ListContext): PlayTarge
 export function isCurrentTrack(item: MediaItem, nowPlaying: NowPlaying | null): boolean {
   if (!nowPlaying || nowPlaying.playState === 'stopped') return false;
   const { itemId, libraryId, title, artist, album } = nowPlaying;
-  // A stream's status holds the song on air, with the station's name as its title or album.
-  if (item.kind === 'station') {
-    return nowPlaying.kind === 'station' && [title, album].includes(item.title);
-  }
+  // A stream's status has no reliable id or kind, and names the station as its title or album.
+  if (item.kind === 'station') return [title, album].includes(item.title);
   if (itemId !== null) return itemId === item.id && libraryId === item.libraryId;
   return title === item.title && artist === item.artist && album === item.album;
 }

@@ -24,9 +24,10 @@ export function findRow(pages: LoadedPages, address: RowAddress): LibraryRow | u
   return page?.rows[address.rowIndex - page.offset];
 }
 
+/** For a list's header or hero. It never retries, since a failure remounts the hero. */
 export function useFirstPage(catalog: LibraryCatalog, query: RowQuery): Page | undefined {
   const { queryClient, getPageOptions } = useLibraryBrowser();
-  return useQuery(getPageOptions(catalog, query, 0), queryClient).data;
+  return useQuery({ ...getPageOptions(catalog, query, 0), retryOnMount: false }, queryClient).data;
 }
 
 /**

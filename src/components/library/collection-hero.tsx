@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { HeroArtwork } from '@/components/artwork/hero-artwork';
+import { VerticalGradient } from '@/components/vertical-gradient';
 import { getSummaryQuery, summarizeCollection } from '@/library/collection-summary';
 import { useFirstPage } from '@/library/use-pages';
 import type { CollectionRef } from '@/player/library';
+import { useTheme } from '@/theme/theme-provider';
 import { PAGE_GUTTER, SPACING } from '@/theme/tokens';
 
 import { usePane } from './browse-pane';
@@ -21,6 +23,7 @@ const BACKDROP_OPACITY = 0.22;
 
 export function CollectionHero({ collection }: { collection: CollectionRef }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { catalog, width } = usePane();
   const { isWide, artworkSize } = useHeroLayout();
@@ -34,8 +37,6 @@ export function CollectionHero({ collection }: { collection: CollectionRef }) {
     seed: collection.name,
     icon: getRowIcon(collection),
   };
-  // Without this, the placeholder for a missing cover would flash before every real one.
-  const coverStyle = !summary && styles.hidden;
   const description = (
     <View style={[styles.description, isWide && styles.besideCover]}>
       <HeroTexts collection={collection} summary={summary} />
@@ -44,19 +45,24 @@ export function CollectionHero({ collection }: { collection: CollectionRef }) {
   );
 
   if (!isWide) {
+    const height = insets.top + artworkSize;
     return (
       <View>
-        <HeroArtwork
-          width={width}
-          height={insets.top + artworkSize}
-          style={coverStyle}
-          {...coverProps}
-        />
+        {summary ? (
+          <HeroArtwork width={width} height={height} {...coverProps} />
+        ) : (
+          <VerticalGradient
+            stops={[colors.surfaceContainerHighest, colors.background]}
+            style={{ height }}
+          />
+        )}
         <View style={styles.belowCover}>{description}</View>
       </View>
     );
   }
 
+  // Without this, the placeholder for a missing cover would flash before every real one.
+  const coverStyle = !summary && styles.hidden;
   const paddingTop = insets.top + DETAIL_BAR_HEIGHT;
   return (
     <View style={[styles.wideHero, { paddingTop }]}>

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
-import type { CollectionSummary } from '@/library/collection-summary';
+import { type CollectionSummary, TYPES_WITH_CREATOR } from '@/library/collection-summary';
 import { getRowTitle } from '@/library/row-text';
 import type { CollectionRef } from '@/player/library';
-import { CORNERS, ICON_SIZES, SPACING } from '@/theme/tokens';
+import { CORNERS, ICON_SIZES, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { useOpenRelatedCollection } from './collection-navigation';
 
@@ -34,6 +34,9 @@ export function HeroTexts({ collection, summary }: HeroTextsProps) {
       >
         {title}
       </ThemedText>
+      {!summary && TYPES_WITH_CREATOR.includes(collection.type) && (
+        <View style={styles.pendingCreator} />
+      )}
       {summary?.creator ? <Creator {...summary} /> : null}
       <ThemedText color="onSurfaceVariant">{summary?.facts ?? ' '}</ThemedText>
     </View>
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: CORNERS.small,
   },
+  pendingCreator: { height: TOUCH_TARGET_SIZE - 2 * SPACING.md },
   linkText: { flexShrink: 1 },
 });

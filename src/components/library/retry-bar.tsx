@@ -11,16 +11,11 @@ export function RetryBar({ message, onRetry }: { message: string; onRetry(): voi
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.bar, { backgroundColor: colors.secondaryContainer }]}>
-      <ThemedText
-        role="alert"
-        aria-live="polite"
-        color="onSecondaryContainer"
-        style={styles.message}
-      >
+    <View style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+      <ThemedText role="alert" aria-live="polite" color="inverseOnSurface" style={styles.message}>
         {message}
       </ThemedText>
-      <Button label={t('common.retry')} onPress={() => onRetry()} />
+      <Button tone="tonal" label={t('common.retry')} onPress={() => onRetry()} />
     </View>
   );
 }

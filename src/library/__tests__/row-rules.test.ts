@@ -30,6 +30,11 @@ describe('isCurrentTrack', () => {
   ])('%s', (_description, statusFields, expected) => {
     expect(isCurrentTrack(item, { ...nowPlaying, ...statusFields })).toBe(expected);
   });
+
+  it('matches a station while the title is that of the song on air', () => {
+    const station = createItem({ kind: 'station', id: '1', title: 'Blue Hour FM' });
+    expect(isCurrentTrack(station, { ...nowPlaying, album: 'Blue Hour FM' })).toBe(true);
+  });
 });
 
 describe('findStartingDisc', () => {
