@@ -61,7 +61,7 @@ export async function chooseRowAction(page, title, actionLabel) {
   await getButton(page.getByRole('dialog'), actionLabel).click();
 }
 
-/** Waits until the list has settled with a first title that matches `pattern`. Returns its titles. */
+/** Returns the visible titles once they have settled and the first matches `pattern`. */
 export async function waitForTitles(page, pattern = /./) {
   let titles = [];
   await expect(async () => {

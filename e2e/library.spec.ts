@@ -8,6 +8,8 @@ import {
   listVisibleTitles,
   pickOption,
   pressLetter,
+  scrollList,
+  waitForTitles,
 } from './library-actions';
 import { getButton, openScreen, setNetworkType, showSideBar } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -142,6 +144,20 @@ test('a detail that failed to load says so and is requested only once', async ({
   await expect(getHeading(page, 'Couldn’t load this')).toBeVisible();
   await getButton(page, 'Back').click();
   expect(player.getRequests(albumItemsRequest)).toHaveLength(1);
+});
+
+test('a section that was scrolled by a few pixels reopens with its rows', async ({
+  page,
+  launchApp,
+}) => {
+  await page.setViewportSize(SCREEN_SIZES.smallPhone);
+  await launchApp({ path: '/library/playlists' });
+  await waitForTitles(page);
+  await scrollList(page, 5);
+  const titles = await waitForTitles(page);
+  await openScreen(page, 'Settings');
+  await openScreen(page, 'Playlists');
+  await expect.poll(() => listVisibleTitles(page)).toEqual(titles);
 });
 
 test('offline, a section that was open before still shows its rows', async ({

@@ -71,6 +71,12 @@ export function WindowedList({
     setLineWindow(extendLineWindow(lineWindow, firstLineIndex));
   }
 
+  function handleScroll() {
+    if (isPositioned) reportViewport();
+    // An initial scroll that uncovers no new line is followed by no layout commit.
+    else requestAnimationFrame(() => setIsPositioned(true));
+  }
+
   function handleLayoutCommit() {
     setIsMeasured(true);
     if (isPositioned) reportViewport();
@@ -86,7 +92,7 @@ export function WindowedList({
       renderItem={({ item }) => renderLine(item, isPositioned)}
       drawDistance={DRAW_DISTANCE}
       onLoad={scrollToInitialViewport}
-      onScroll={reportViewport}
+      onScroll={handleScroll}
       onCommitLayoutEffect={handleLayoutCommit}
       contentContainerStyle={styles.content}
       ListFooterComponentStyle={styles.footer}
