@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import { AppState } from 'react-native';
 import {
   addVolumeListener,
+  enable as enableAudioSession,
   getVolume,
   setVolume,
   showNativeVolumeUI,
@@ -22,6 +23,8 @@ type RestoreVolume = () => Promise<void>;
 async function interceptKeys(
   onPress: (direction: VolumeDirection) => void,
 ): Promise<RestoreVolume> {
+  // Only an active audio session reports changes, and iOS deactivates it when it suspends the app.
+  await enableAudioSession();
   const { volume: originalVolume } = await getVolume();
   const restingVolume = clamp(originalVolume, MIN_RESTING_VOLUME, MAX_RESTING_VOLUME);
   let lastVolume = restingVolume;

@@ -13,13 +13,15 @@ jest.mock('react-native-volume-manager', () => {
 });
 
 let phoneVolume;
+let isAudioSessionActive;
 
 /** Like iOS, it reports a change whoever made it, and nothing when the value stays the same. */
 function setPhoneVolume(requestedVolume) {
   const volume = Math.min(1, Math.max(0, requestedVolume));
   if (volume === phoneVolume) return;
   phoneVolume = volume;
-  setTimeout(() => DeviceEventEmitter.emit('RNVMEventVolume', { volume }));
+  if (isAudioSessionActive)
+    setTimeout(() => DeviceEventEmitter.emit('RNVMEventVolume', { volume }));
 }
 
 async function pressKeys(...directions) {
@@ -40,6 +42,9 @@ beforeEach(() => {
   jest.useFakeTimers();
   DeviceEventEmitter.removeAllListeners('RNVMEventVolume');
   AppState.currentState = 'active';
+  // As after a return from the background.
+  isAudioSessionActive = false;
+  NativeModules.VolumeManager.enable = (isEnabled) => (isAudioSessionActive = isEnabled);
   NativeModules.VolumeManager.getVolume = async () => ({ volume: phoneVolume });
   NativeModules.VolumeManager.setVolume = setPhoneVolume;
 });
