@@ -78,6 +78,20 @@ export async function checkWidgets(prebuildDirectory: string): Promise<void> {
   }
 }
 
+/** Gradle merges providers by name, and fails on an attribute whose values differ. */
+export function checkWidgetImageProvider(): void {
+  const manifestPath = 'android/src/main/AndroidManifest.xml';
+  const libraryDirectory = 'node_modules/react-native-android-widget';
+  const libraryManifest = readTextFile(PROJECT_DIRECTORY, libraryDirectory, manifestPath);
+  const moduleManifest = readTextFile(PROJECT_DIRECTORY, 'modules/widget-access', manifestPath);
+  for (const manifest of [libraryManifest, moduleManifest]) {
+    assert.match(manifest, /name="(com\.reactnativeandroidwidget)?\.RNWidgetImageProvider"/);
+    assert.match(manifest, /authorities="\$\{applicationId\}\.rnwidget\.imageprovider"/);
+    assert.match(manifest, /exported="true"/);
+  }
+  assert.match(moduleManifest, /permission="android\.permission\.BIND_APPWIDGET"/);
+}
+
 /** An undefined string resource would fail the Gradle build. */
 export function checkStringResources(prebuildDirectory: string): void {
   const strings = readTextFile(prebuildDirectory, MAIN_DIRECTORY, 'res/values/strings.xml');

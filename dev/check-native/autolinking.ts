@@ -39,6 +39,7 @@ const LOCAL_MODULES = {
     'app.divan.volumekeys.VolumeKeysModule',
     'app.divan.volumekeys.VolumeKeysPackage',
   ],
+  'widget-access': ['app.divan.widgetaccess.WidgetAccessModule'],
 } as const;
 
 function runAutolinking(command: string): unknown {

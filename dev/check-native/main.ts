@@ -7,6 +7,7 @@ import {
   checkPermissions,
   checkService,
   checkStringResources,
+  checkWidgetImageProvider,
   checkWidgets,
 } from './android-project';
 import { checkAutolinking, checkModuleInterfaces } from './autolinking';
@@ -23,6 +24,7 @@ const CHECKS: Record<string, (workDirectory: string) => void | Promise<void>> = 
   'Android has no backup and no Firebase configuration': checkApplication,
   'Android has the foreground service': checkService,
   'Android has the widgets, for the lock screen too': checkWidgets,
+  'Android serves widget images to widget hosts only': checkWidgetImageProvider,
   'Android has every string that it refers to': checkStringResources,
   'iOS has the local network keys and no entitlement': checkIosProject,
   'The bundles hold the real adapters and no dev tooling': (workDirectory) =>

@@ -10,6 +10,7 @@ import {
 
 import { parseTransportAction } from '@/device/glance/transport-action';
 import type { WidgetContent, Widgets } from '@/device/glance/widgets';
+import { grantLauncherAccess } from '@/native/glance/android-widget-access';
 import { getPalettes } from '@/theme/palette';
 
 import { BarWidget } from './bar-widget';
@@ -47,6 +48,8 @@ export function createAndroidWidgets(tapUrl: string): Widgets {
       return widgetsByName.flat().length > 0;
     },
     async render(content) {
+      // The user may have changed launchers since the last render.
+      await grantLauncherAccess();
       for (const widgetName of WIDGET_NAMES) {
         await requestWidgetUpdate({
           widgetName,

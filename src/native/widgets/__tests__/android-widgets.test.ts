@@ -1,5 +1,7 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
+import { grantLauncherAccess } from '@/native/glance/android-widget-access';
+
 import { createAndroidWidgets } from '../android-widgets';
 import { WIDGET_NAMES } from '../widget-names';
 
@@ -10,6 +12,7 @@ jest.mock('react-native-android-widget', () => {
   reactNative.NativeModules.AndroidWidget = { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() };
   return jest.requireActual('react-native-android-widget');
 });
+jest.mock('@/native/glance/android-widget-access');
 
 const { AndroidWidget } = NativeModules;
 const TRACK = {
@@ -75,6 +78,14 @@ describe.each(WIDGET_NAMES)('%s', (name) => {
     const { light } = await renderWidget(name, MESSAGE);
     expect(collectProp(light, 'clickAction').slice(1)).toEqual(['refresh']);
   });
+});
+
+test('grants the launcher access to the images before it draws', async () => {
+  jest.clearAllMocks();
+  await renderWidget('BarWidget', TRACK);
+  const [grantOrder] = grantLauncherAccess.mock.invocationCallOrder;
+  const [drawOrder] = AndroidWidget.drawWidgetById.mock.invocationCallOrder;
+  expect(grantOrder).toBeLessThan(drawOrder);
 });
 
 test('draws only the dark variant under the dark theme', async () => {
