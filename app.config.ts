@@ -37,7 +37,10 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSBonjourServices: ['_touch-able._tcp', '_touch-remote._tcp'] },
+    // native-discovery.ts checks the local network permission with the last type.
+    infoPlist: {
+      NSBonjourServices: ['_touch-able._tcp', '_touch-remote._tcp', '_divan-check._tcp'],
+    },
   },
   android: {
     package: appId,

@@ -1,7 +1,18 @@
 import once from 'lodash/once';
+import { AppState } from 'react-native';
 import Zeroconf from 'react-native-zeroconf';
 
-import type { Discovery } from '@/device/discovery';
+import type { Discovery, LocalNetworkPermission } from '@/device/discovery';
+
+/** On iOS the check advertises a service. Under the default type it would be listed as a player. */
+const PERMISSION_CHECK_TYPE = 'divan-check';
+
+async function waitForPermissionAnswer(zeroconf: Zeroconf): Promise<LocalNetworkPermission> {
+  const permission = await zeroconf.checkLocalNetworkAccess({ type: PERMISSION_CHECK_TYPE });
+  // The library reports `denied` after 5 s although iOS's prompt is still unanswered.
+  const isPromptOpen = permission === 'denied' && AppState.currentState === 'inactive';
+  return isPromptOpen ? waitForPermissionAnswer(zeroconf) : permission;
+}
 
 function stopScan(zeroconf: Zeroconf) {
   zeroconf.stop();
@@ -13,7 +24,7 @@ export const nativeDiscovery: Discovery = {
   async checkPermission() {
     const zeroconf = new Zeroconf();
     try {
-      return await zeroconf.checkLocalNetworkAccess();
+      return await waitForPermissionAnswer(zeroconf);
     } catch {
       return 'unknown';
     } finally {

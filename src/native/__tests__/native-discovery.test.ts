@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { nativeDiscovery } from '../native-discovery';
 
@@ -30,7 +30,10 @@ function startBrowse() {
   return { ...listener, scanId, stopBrowse, emitEvent };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 test('reports a resolved service at its IPv4 address', () => {
   const { onFound, emitEvent } = startBrowse();
@@ -88,4 +91,15 @@ test('passes on a denied local network permission', async () => {
 test('reports the permission as unknown when the check fails', async () => {
   RNZeroconf.checkLocalNetworkAccess.mockRejectedValue(new Error('No network'));
   expect(await nativeDiscovery.checkPermission()).toBe('unknown');
+});
+
+test('waits for the answer while the permission prompt is open', async () => {
+  AppState.currentState = 'inactive';
+  RNZeroconf.checkLocalNetworkAccess.mockResolvedValueOnce('denied').mockResolvedValue('granted');
+  expect(await nativeDiscovery.checkPermission()).toBe('granted');
+});
+
+test('checks the permission with a service type that no player uses', async () => {
+  await nativeDiscovery.checkPermission();
+  expect(RNZeroconf.checkLocalNetworkAccess.mock.lastCall[0]).toBe('_divan-check._tcp');
 });
