@@ -63,9 +63,13 @@ export const nativeSockets: Sockets = {
 
       const socket = TcpSocket.createConnection({ host, port, connectTimeout }, () => {
         clearTimeout(timer);
-        if (hasTimedOut) socket.destroy();
-        else resolve(wrapSocket(socket.setNoDelay(true)));
+        if (hasTimedOut) return connection.close();
+        // On Android, setNoDelay on a destroyed socket throws on a native thread.
+        if (!socket.destroyed) socket.setNoDelay(true);
+        resolve(connection);
       });
+      // Android starts reading before it reports `connect`, so `end` can arrive first.
+      const connection = wrapSocket(socket);
       socket.once('error', (error) => {
         clearTimeout(timer);
         reject(new ConnectError(getFailureReason(error), { cause: error }));

@@ -68,6 +68,28 @@ test('rejects at the timeout and destroys a socket that connects later', async (
   expect(TcpSockets.destroy).toHaveBeenCalledWith(id);
 });
 
+describe('when the end event precedes the connect event', () => {
+  function openEndedConnection() {
+    const { result, emitEvent } = startConnect();
+    emitEvent('end');
+    emitEvent('connect', { connection: {} });
+    return result;
+  }
+
+  test('reports the close', async () => {
+    const connection = await openEndedConnection();
+    const onClose = jest.fn();
+    connection.onClose(onClose);
+    jest.runAllTicks();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('sets no option on the destroyed socket', async () => {
+    await openEndedConnection();
+    expect(TcpSockets.setNoDelay).not.toHaveBeenCalled();
+  });
+});
+
 test('writes bytes', async () => {
   const { id, connection } = await openConnection();
   connection.write(Uint8Array.of(0, 255));
