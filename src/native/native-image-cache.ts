@@ -14,7 +14,8 @@ export const nativeImageCache: ImageCache = {
   async putImage(key, { mimeType, bytes }) {
     // writeToCacheAsync takes only a file or a decoded image, so the bytes go through loadAsync.
     const dataUri = `data:${mimeType};base64,${Buffer.from(bytes).toString('base64')}`;
-    const image = await Image.loadAsync(dataUri);
+    // Without cacheKey, iOS would cache a second copy under the data URI.
+    const image = await Image.loadAsync({ uri: dataUri, cacheKey: key });
     try {
       await Image.writeToCacheAsync(image, key);
     } finally {

@@ -23,7 +23,7 @@ test('resolves a cache miss to null', async () => {
 test('writes the decoded image and resolves to its file URI', async () => {
   Image.getCachePathAsync.mockResolvedValue('/Library/My Caches/a1');
   expect(await nativeImageCache.putImage('album', IMAGE)).toBe('file:///Library/My%20Caches/a1');
-  expect(Image.loadAsync).toHaveBeenCalledWith(DATA_URI);
+  expect(Image.loadAsync).toHaveBeenCalledWith({ uri: DATA_URI, cacheKey: 'album' });
   expect(Image.writeToCacheAsync).toHaveBeenCalledWith(imageRef, 'album');
 });
 
