@@ -64,6 +64,8 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
   const { getState, setState } = store;
   const isForeground = () => options.lifecycle?.isForeground() ?? true;
   let handlers: Handlers = {};
+  /** A press on a notification lets the service start from the background. */
+  let isHandlingNotificationPress = false;
 
   function getHandler<Name extends keyof Handlers>(name: Name) {
     const handler = handlers[name];
@@ -92,7 +94,8 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
     foregroundService: {
       async start(notice) {
         const { foregroundService, refusesBackgroundStart } = getState();
-        if (!foregroundService && refusesBackgroundStart && !isForeground()) return false;
+        const mayStart = isForeground() || isHandlingNotificationPress || !refusesBackgroundStart;
+        if (!foregroundService && !mayStart) return false;
         setState({ foregroundService: notice });
         return true;
       },
@@ -128,7 +131,9 @@ export function createSimulatedGlance(options: SimulatedGlanceOptions = {}): Sim
     },
     async pressNotificationButton(action) {
       assertButtonShown(getState().notification?.buttons, action);
+      isHandlingNotificationPress = true;
       await getHandler('notification')({ type: action });
+      isHandlingNotificationPress = false;
     },
     async sendSessionCommand(command) {
       const { mediaSession } = getState();

@@ -6,9 +6,10 @@ import type { Session } from '@/session/session';
 import type { ServiceDemand } from './service-demand';
 import type { SurfaceState } from './surface-content';
 
-export const IDLE_TIMEOUT_MS = 5 * 60_000;
+/** How long a paused player keeps its notification, which goes away with the service. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 /** Covers a Wi-Fi roam or a player restart: a stopped service cannot restart in the background. */
-export const OFFLINE_TIMEOUT_MS = 60_000;
+const OFFLINE_TIMEOUT_MS = 60_000;
 
 interface ServiceControllerOptions {
   service: ForegroundService;

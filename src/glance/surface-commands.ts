@@ -36,12 +36,21 @@ export function registerCommandHandlers(
     return session.runOperation(async () => true).catch(() => false);
   }
 
+  async function connectAndSend(command: MediaSessionCommand) {
+    if (!(await waitForConnection())) return;
+    // The update starts the service, which Android allows only shortly after a button press.
+    await Promise.all([sendCommand(command), updater.updateSurfaces()]);
+  }
+
   async function handleCommand(command: MediaSessionCommand | WidgetCommand) {
     await context.ready;
     const releaseHold = session.acquireHold();
-    const isConnected = await waitForConnection();
-    if (command.type === 'refresh') updater.invalidateWidgets();
-    else if (isConnected) await updater.runUnderService(() => sendCommand(command));
+    if (command.type === 'refresh') {
+      await waitForConnection();
+      updater.invalidateWidgets();
+    } else {
+      await updater.runUnderService(() => connectAndSend(command));
+    }
 
     // The system may freeze the process once this handler has settled.
     await updater.updateSurfaces();

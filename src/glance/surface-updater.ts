@@ -23,7 +23,7 @@ export interface SurfaceUpdater {
   updateSurfaces(): Promise<void>;
   /** Makes the next update look for widgets and draw them, changed or not. */
   invalidateWidgets(): void;
-  /** Runs `task` under the foreground service where that is allowed, so that its timers fire. */
+  /** While `task` runs, keeps the notification and, once connected, demands the service. */
   runUnderService(task: () => Promise<unknown>): Promise<void>;
   /** Resolves once the cover that the surfaces need has loaded or failed. */
   waitForArtwork(): Promise<void>;
@@ -51,8 +51,6 @@ export function createSurfaceUpdater(
   let setWidgets = skipRepeats(widgets.render);
   let widgetLookup: Promise<boolean> | undefined;
   let pendingTaskCount = 0;
-  /** False in a process that only redraws a widget. A notification from it would soon be stale. */
-  let isInUse = false;
   let isDisposed = false;
 
   function getSurfaceState(hasPlacedWidget: boolean): SurfaceState {
@@ -73,6 +71,10 @@ export function createSurfaceUpdater(
     };
   }
 
+  function isStatusPolled() {
+    return context.device.lifecycle.isForeground() || service.isRunning();
+  }
+
   async function applyCurrentState() {
     await permissions.ready;
     const state = getSurfaceState(await (widgetLookup ??= widgets.hasPlacedWidget()));
@@ -81,18 +83,20 @@ export function createSurfaceUpdater(
     if (isDisposed || isAwaitingPlayer) return;
 
     const mediaContent = getMediaSessionContent(state);
+    const isCommandPending = pendingTaskCount > 0 && session.store.getState().state === 'connected';
     const demand = getServiceDemand(state, {
       isSleepCountdownActive: sleepCountdown.store.getState().isActive,
       isPausedByCall: callPause.store.getState().isPausedByCall,
-      isCommandPending: pendingTaskCount > 0,
+      isCommandPending,
     });
     artwork.setTrack(mediaContent || state.hasPlacedWidget ? state.track : null);
-    isInUse ||= context.device.lifecycle.isForeground() || service.isRunning();
-    if (isInUse || !state.track) {
+    if (isStatusPolled() || isCommandPending) {
       // A failure here must not keep the service, and its wake lock, from stopping.
       await setNotifications(getNotificationContent(state), mediaContent).catch(showError);
     }
     await service.applyDemand(demand, state);
+    // Without the poll, nothing would remove a notification after the player has quit.
+    if (!isStatusPolled() && pendingTaskCount === 0) await setNotifications(null, null);
     if (state.hasPlacedWidget) await setWidgets(getWidgetContent(state));
   }
 
@@ -116,9 +120,8 @@ export function createSurfaceUpdater(
       setWidgets = skipRepeats(widgets.render);
     },
     async runUnderService(task) {
-      isInUse = true;
       pendingTaskCount += 1;
-      await Promise.all([task(), updateSurfaces()]);
+      await task();
       pendingTaskCount -= 1;
     },
     dispose() {

@@ -21,6 +21,14 @@ test('a stale pause button does not start a paused player', async () => {
   expect(getPhone().notification.buttons[1].action).toBe('play');
 });
 
+test('the notification stays in place while its command starts the app', async () => {
+  const { device, controls, restartHeadless } = await startGlanceApp(PLAIN_NOTIFICATION);
+  await restartHeadless();
+  const hideNotification = jest.spyOn(device.glance.android.notification, 'hide');
+  await waitForPromise(controls.pressNotificationButton('next'));
+  expect(hideNotification).not.toHaveBeenCalled();
+});
+
 test('a widget command goes through when the service is refused', async () => {
   const app = await startGlanceApp({ phone: { hasWidget: true, refusesBackgroundStart: true } });
   await app.restartHeadless();
@@ -42,13 +50,15 @@ test('play on a widget brings back the lock screen, service and audio focus', as
   });
 });
 
-test('the lock screen resumes playback after the service has stopped', async () => {
-  const { player, device, controls, getSessionState } = await startGlanceApp();
+test('a widget resumes playback after the service has stopped', async () => {
+  const { player, device, controls, getSessionState } = await startGlanceApp({
+    phone: { hasWidget: true },
+  });
   device.lifecycle.setForeground(false);
   player.pause();
   await advanceSeconds(3600);
   expect(getSessionState().state).toBe('suspended');
-  await waitForPromise(controls.sendSessionCommand({ type: 'play' }));
+  await waitForPromise(controls.pressWidgetButton('play'));
   expect(player.getPlayback().state).toBe('playing');
 });
 

@@ -13,10 +13,10 @@ test('keeps the session connected for as long as music plays', async () => {
   expect(getSessionState().state).toBe('connected');
 });
 
-test('stops, with every socket, after five idle minutes', async () => {
+test('stops, with every socket, after ten idle minutes', async () => {
   const { player, device, getPhone } = await startInBackground();
   player.pause();
-  await advanceSeconds(295);
+  await advanceSeconds(595);
   expect(getPhone().foregroundService).not.toBeNull();
   await advanceSeconds(10);
   expect(getPhone().foregroundService).toBeNull();
@@ -27,18 +27,18 @@ test('stops although the media session rejects its updates', async () => {
   const { player, device, getPhone } = await startInBackground();
   jest.spyOn(device.glance.android.mediaSession, 'update').mockRejectedValue(new Error('Failed'));
   player.pause();
-  await advanceSeconds(305);
+  await advanceSeconds(605);
   expect(getPhone().foregroundService).toBeNull();
 });
 
 test('restarts the idle timeout when playback resumes', async () => {
   const { player, getPhone } = await startInBackground();
   player.pause();
-  await advanceSeconds(290);
+  await advanceSeconds(590);
   player.resume();
   await advanceSeconds(5);
   player.pause();
-  await advanceSeconds(290);
+  await advanceSeconds(590);
   expect(getPhone().foregroundService).not.toBeNull();
 });
 

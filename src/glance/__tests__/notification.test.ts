@@ -1,6 +1,6 @@
 import { waitForPromise } from '@dev/testing/wait-until';
 
-import { PLAIN_NOTIFICATION, startGlanceApp } from './glance-app';
+import { advanceSeconds, PLAIN_NOTIFICATION, startGlanceApp } from './glance-app';
 
 test('shows the track with previous, pause and next', async () => {
   const { player, getPhone } = await startGlanceApp(PLAIN_NOTIFICATION);
@@ -34,6 +34,34 @@ test.each([
   const app = await startGlanceApp(PLAIN_NOTIFICATION);
   await removePlayer(app);
   await app.waitForPhone({ notification: null });
+});
+
+describe.each([
+  ['notification', PLAIN_NOTIFICATION],
+  ['mediaSession', {}],
+])('the %s of a paused player', (surface, options) => {
+  async function startPaused() {
+    const app = await startGlanceApp(options);
+    app.player.pause();
+    return app;
+  }
+
+  test('goes away when the idle timeout ends the status poll', async () => {
+    const { device, getPhone } = await startPaused();
+    device.lifecycle.setForeground(false);
+    await advanceSeconds(595);
+    expect(getPhone()[surface]).not.toBeNull();
+    await advanceSeconds(10);
+    expect(getPhone()[surface]).toBeNull();
+  });
+
+  test('goes away when the app is left after the idle timeout', async () => {
+    const { device, getPhone, waitForPhone } = await startPaused();
+    await advanceSeconds(605);
+    expect(getPhone()[surface]).not.toBeNull();
+    device.lifecycle.setForeground(false);
+    await waitForPhone({ [surface]: null });
+  });
 });
 
 test('is never shown together with the media notification', async () => {
