@@ -14,10 +14,10 @@ const MAX_ADDED_ENTRIES = 10_000;
 export type AddMode = 'next' | 'append';
 
 /**
- * Queues the loaded track once more to see where the player puts an addition. Resolves to that
+ * Queues `itemId` as a marker to see where the player puts an addition. Resolves to that
  * position with the marker removed, or to undefined with the marker still queued and out of reach.
  */
-async function probeInsertion(context: ControlContext, itemId: string) {
+async function probeWithMarker(context: ControlContext, itemId: string) {
   const { requester } = context;
   const before = await fetchQueue(context, MAX_LISTED_ENTRIES);
   await requester.sendCommand(
@@ -28,6 +28,18 @@ async function probeInsertion(context: ControlContext, itemId: string) {
   if (!marker) return undefined;
   await requester.sendCommand(buildRemoveCommand(marker.position));
   return { position: marker.position, before };
+}
+
+/**
+ * A marker beside its duplicates appears at the end of their run, so another track is probed too.
+ * `position` is undefined when the queue holds no other track.
+ */
+async function probeInsertion(context: ControlContext, loadedItemId: string) {
+  const probe = await probeWithMarker(context, loadedItemId);
+  if (probe?.before.entries[probe.position - 2]?.itemId !== loadedItemId) return probe;
+  const otherEntry = probe.before.entries.find(({ itemId }) => itemId !== loadedItemId);
+  const otherProbe = otherEntry && (await probeWithMarker(context, otherEntry.itemId));
+  return { ...probe, position: otherProbe && Math.min(probe.position, otherProbe.position) };
 }
 
 /** Makes the loaded track the first in both orders, so that the new shuffle covers every other. */
@@ -57,7 +69,7 @@ export async function addToShuffledQueue(
   const { itemId } = status.nowPlaying;
   const insertion = itemId === null ? undefined : await probeInsertion(context, itemId);
   if (insertion?.position === 1 && mode === 'next') return addTracks('next');
-  if (!insertion?.before.isComplete) {
+  if (insertion?.position === undefined || !insertion.before.isComplete) {
     const hasMarker = itemId !== null && !insertion;
     await reshuffleFromLoadedTrack(context, status.containerItemId, hasMarker);
     return addTracks(mode);

@@ -184,3 +184,14 @@ describe('sections', () => {
     expect(app.player.getRequests('command=move')).toHaveLength(1);
   });
 });
+
+test.each(['AAAA', 'AAAAAAB'])(
+  'Play Next keeps its order in the shuffled OwnTone queue %s',
+  async (titles) => {
+    const app = await startQueueApp('owntone', titles);
+    app.player.setShuffle(true);
+    const queuedTitles = app.player.getQueueTitles().join('');
+    await waitForPromise(app.playTitles('AD', 'next'));
+    expect(app.getPlayerQueue()).toBe(`A|AD${queuedTitles}`);
+  },
+);
