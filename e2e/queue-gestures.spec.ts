@@ -62,6 +62,7 @@ test('a drag scrolls at both edges and outlasts the recycling of its cell', asyn
 }) => {
   const player = await openQueue(home, 60);
   await startDrag(page, await getPoint(getHandle(page, 1)), { y: page.viewportSize().height - 5 });
+  await page.waitForFunction(() => document.body.innerText.includes('Track 30'));
   await expect(getRow(page, 60)).toBeInViewport({ ratio: 1 });
   await waitForScrollEnd(getRow(page, 60));
   await page.mouse.up();

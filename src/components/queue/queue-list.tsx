@@ -25,12 +25,14 @@ import { RowDragProvider, useRowDrag } from './row-drag-provider';
 import { useDragMotion } from './use-drag-motion';
 import { useRowDragController } from './use-row-drag-controller';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 /** Exposes scrolling as a gesture, so that a drag handle can take precedence over it. */
 function GestureScrollView(props: ScrollViewProps) {
   const { scrollGesture } = useRowDrag();
   return (
     <GestureDetector gesture={scrollGesture} touchAction="pan-y">
-      <ScrollView {...props} />
+      <ScrollView scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS} {...props} />
     </GestureDetector>
   );
 }

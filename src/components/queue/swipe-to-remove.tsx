@@ -74,7 +74,7 @@ export function SwipeToRemove({ rowKey, isEnabled, onActiveChange, children }: S
             <Icon name="trash" color="onError" />
           </View>
         </Animated.View>
-        <Animated.View style={[styles.row, { backgroundColor: colors.background }, rowStyle]}>
+        <Animated.View style={[styles.row, { backgroundColor: colors.surfaceContainer }, rowStyle]}>
           {children}
         </Animated.View>
       </View>
