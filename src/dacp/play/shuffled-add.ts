@@ -10,36 +10,56 @@ import { buildEqualsTerm, FIELDS } from '@/dacp/query-language';
 
 const MAX_LISTED_ENTRIES = 1000;
 const MAX_ADDED_ENTRIES = 10_000;
+/** Each entry takes one command. A longer queue keeps its new shuffled order. */
+const MAX_REORDERED_ENTRIES = 200;
 
 export type AddMode = 'next' | 'append';
 
 /**
- * Queues `itemId` as a marker to see where the player puts an addition. Resolves to that
- * position with the marker removed, or to undefined with the marker still queued and out of reach.
+ * Queues `itemId` as a marker to see where the player puts an addition. Resolves to that position
+ * with the marker removed, or to undefined with the marker still queued and out of reach.
  */
-async function probeWithMarker(context: ControlContext, itemId: string) {
+async function probeWithMarker(context: ControlContext, queuedIds: string[], itemId: string) {
   const { requester } = context;
-  const before = await fetchQueue(context, MAX_LISTED_ENTRIES);
   await requester.sendCommand(
     `playqueue-edit?command=add&query=${buildEqualsTerm(FIELDS.id, itemId)}&mode=3`,
   );
   const { entries } = await fetchQueue(context, MAX_LISTED_ENTRIES);
-  const marker = entries.find((entry, index) => entry.itemId !== before.entries[index]?.itemId);
-  if (!marker) return undefined;
-  await requester.sendCommand(buildRemoveCommand(marker.position));
-  return { position: marker.position, before };
+  const marker = entries.find((entry, index) => entry.itemId !== queuedIds[index]);
+  if (marker) await requester.sendCommand(buildRemoveCommand(marker.position));
+  return marker?.position;
 }
 
-/**
- * A marker beside its duplicates appears at the end of their run, so another track is probed too.
- * `position` is undefined when the queue holds no other track.
- */
-async function probeInsertion(context: ControlContext, loadedItemId: string) {
-  const probe = await probeWithMarker(context, loadedItemId);
-  if (probe?.before.entries[probe.position - 2]?.itemId !== loadedItemId) return probe;
-  const otherEntry = probe.before.entries.find(({ itemId }) => itemId !== loadedItemId);
-  const otherProbe = otherEntry && (await probeWithMarker(context, otherEntry.itemId));
-  return { ...probe, position: otherProbe && Math.min(probe.position, otherProbe.position) };
+/** A marker beside its duplicates is listed at the end of their run, so another track is probed too. */
+async function probeInsertion(
+  context: ControlContext,
+  queuedIds: string[],
+  loadedItemId: string | null,
+) {
+  if (loadedItemId === null) return { position: undefined, hasMarker: false };
+  const position = await probeWithMarker(context, queuedIds, loadedItemId);
+  if (position === undefined) return { position, hasMarker: true };
+  if (queuedIds[position - 2] !== loadedItemId) return { position, hasMarker: false };
+  const otherId = queuedIds.find((itemId) => itemId !== loadedItemId);
+  const otherPosition = otherId ? await probeWithMarker(context, queuedIds, otherId) : undefined;
+  return { position: otherPosition && Math.min(position, otherPosition), hasMarker: false };
+}
+
+/** Reverts a reshuffle, which also queues the played tracks again. */
+async function restoreOrder(context: ControlContext, expectedIds: string[]) {
+  const { requester } = context;
+  const { entries } = await fetchQueue(context, MAX_LISTED_ENTRIES);
+  const itemIds = entries.map(({ itemId }) => itemId);
+  for (const [toIndex, itemId] of expectedIds.entries()) {
+    const fromIndex = itemIds.indexOf(itemId, toIndex);
+    if (fromIndex === -1) return;
+    if (fromIndex === toIndex) continue;
+    await requester.sendCommand(buildMoveCommand(fromIndex + 1, toIndex + 1));
+    itemIds.splice(toIndex, 0, ...itemIds.splice(fromIndex, 1));
+  }
+  for (let position = itemIds.length; position > expectedIds.length; position--) {
+    await requester.sendCommand(buildRemoveCommand(position));
+  }
 }
 
 /** Makes the loaded track the first in both orders, so that the new shuffle covers every other. */
@@ -58,7 +78,7 @@ async function reshuffleFromLoadedTrack(
  * Adds to a shuffled OwnTone queue. It inserts "next" at the loaded track's unshuffled index, which
  * is anywhere in the shuffled order, and an append drops the coming entries before that index. So
  * the tracks are inserted and then moved, or, where they would be out of reach, the queue is first
- * shuffled again.
+ * shuffled again and put back in order.
  */
 export async function addToShuffledQueue(
   context: ControlContext,
@@ -66,18 +86,20 @@ export async function addToShuffledQueue(
   mode: AddMode,
   addTracks: (mode: AddMode) => Promise<void>,
 ): Promise<void> {
-  const { itemId } = status.nowPlaying;
-  const insertion = itemId === null ? undefined : await probeInsertion(context, itemId);
-  if (insertion?.position === 1 && mode === 'next') return addTracks('next');
-  if (insertion?.position === undefined || !insertion.before.isComplete) {
-    const hasMarker = itemId !== null && !insertion;
-    await reshuffleFromLoadedTrack(context, status.containerItemId, hasMarker);
-    return addTracks(mode);
+  const before = await fetchQueue(context, MAX_LISTED_ENTRIES);
+  const queuedIds = before.entries.map(({ itemId }) => itemId);
+  const insertion = await probeInsertion(context, queuedIds, status.nowPlaying.itemId);
+  if (insertion.position === 1 && mode === 'next') return addTracks('next');
+  if (insertion.position === undefined || !before.isComplete) {
+    await reshuffleFromLoadedTrack(context, status.containerItemId, insertion.hasMarker);
+    if (!before.isComplete || queuedIds.length > MAX_REORDERED_ENTRIES) return addTracks(mode);
+    await restoreOrder(context, queuedIds);
   }
+  const position = insertion.position ?? 1;
+  if (position === 1 && mode === 'next') return addTracks('next');
 
   await addTracks('next');
   const { entries } = await fetchQueue(context, MAX_LISTED_ENTRIES + MAX_ADDED_ENTRIES);
-  const { position, before } = insertion;
   const isInPlace = mode === 'append' && position > before.entries.length;
   for (let index = 0; !isInPlace && index < entries.length - before.entries.length; index++) {
     await context.requester.sendCommand(

@@ -186,3 +186,16 @@ test('sends nothing to another server', async () => {
   await waitForPromise(action.onPress());
   expect(second.player.getRequests('playqueue-edit')).toEqual([]);
 });
+
+test('keeps the order of a shuffled OwnTone queue at every point of its playback', async () => {
+  const app = await startQueueApp('owntone', 'ABCDEFGHIJ');
+  app.player.setShuffle(true);
+  while (app.player.getQueueTitles().length > 2) {
+    app.player.endTrack();
+    await app.flushRequests();
+    const originalQueue = app.getPlayerQueue();
+    await waitForPromise(app.removeAt(1));
+    await app.pressNoticeAction();
+    expect(app.getPlayerQueue()).toBe(originalQueue);
+  }
+});
