@@ -4,15 +4,16 @@ import path from 'node:path';
 import { AndroidConfig, type ConfigPlugin, withStringsXml } from 'expo/config-plugins';
 
 import { type Language, LANGUAGES } from '../src/i18n/languages';
-import type englishCatalogue from '../src/i18n/locales/en/glance.json';
+import type englishCatalogue from '../src/i18n/locales/en.json';
 
 function getCataloguePath(language: Language): string {
-  return path.join(__dirname, '../src/i18n/locales', language, 'glance.json');
+  return path.join(__dirname, '../src/i18n/locales', `${language}.json`);
 }
 
 function readSystemStrings(language: Language) {
   const json = readFileSync(getCataloguePath(language), 'utf8');
-  const { system }: typeof englishCatalogue = JSON.parse(json);
+  const catalogue: typeof englishCatalogue = JSON.parse(json);
+  const { system } = catalogue.glance;
   return {
     ios: { NSLocalNetworkUsageDescription: system.localNetworkUsage },
     android: {

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import { en } from './locales/en';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
