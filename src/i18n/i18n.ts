@@ -3,6 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
+import { CATALOGUE_LOADERS } from './catalogues';
+import { getRegionalLocale, type Language } from './languages';
 import en from './locales/en.json';
 
 declare module 'i18next' {
@@ -22,3 +24,11 @@ void i18n.init({
   // React Native renders text, never markup.
   interpolation: { escapeValue: false },
 });
+
+/** Takes effect synchronously. `languageTags` are the system's, and supply the regional formats. */
+export function activateLanguage(language: Language, languageTags: string[]): void {
+  const locale = getRegionalLocale(language, languageTags);
+  if (locale === i18n.language) return;
+  i18n.addResourceBundle(locale, 'translation', CATALOGUE_LOADERS[language]?.() ?? en);
+  void i18n.changeLanguage(locale);
+}

@@ -22,3 +22,14 @@ export function matchLanguage(languageTags: string[]): Language {
   );
   return matches[0] ?? 'en';
 }
+
+/**
+ * `language` with the region that the system has for it, so that numbers, dates and times are
+ * written the local way: es-MX has 12,345 where es has 12.345, and en-GB has a 24-hour clock.
+ */
+export function getRegionalLocale(language: Language, languageTags: string[]): string {
+  const primarySubtag = getPrimarySubtag(language);
+  const systemTag = languageTags.find((tag) => getPrimarySubtag(tag) === primarySubtag);
+  const region = systemTag?.match(/-([A-Z]{2}|\d{3})\b/)?.[1];
+  return region ? `${primarySubtag}-${region}` : language;
+}

@@ -1,6 +1,6 @@
 import type { Device } from '@/device/device';
 import type { Unsubscribe } from '@/device/unsubscribe';
-import { i18n } from '@/i18n/i18n';
+import { activateLanguage } from '@/i18n/i18n';
 import { matchLanguage } from '@/i18n/languages';
 
 import type { Settings } from './settings';
@@ -9,8 +9,9 @@ import type { Settings } from './settings';
 export function syncLanguage(settings: Settings, { system, lifecycle }: Device): Unsubscribe {
   function applyLanguage() {
     const preference = settings.store.getState().language;
-    const language = preference === 'system' ? matchLanguage(system.getLanguageTags()) : preference;
-    if (language !== i18n.language) void i18n.changeLanguage(language);
+    const languageTags = system.getLanguageTags();
+    const language = preference === 'system' ? matchLanguage(languageTags) : preference;
+    activateLanguage(language, languageTags);
   }
 
   applyLanguage();
