@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
-import { readTextFile, runTool } from './project';
+import { HAS_HERMES_COMPILER, readTextFile, runTool } from './project';
 
 const PLATFORMS = ['android', 'ios'];
 
@@ -32,13 +32,11 @@ function readSourceMap(outputDirectory: string, platform: string) {
 }
 
 export function checkBundles(outputDirectory: string): void {
-  // hermes-compiler ships no executable for Linux on Arm.
-  const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
   runTool('expo', [
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--source-maps', '--output-dir', outputDirectory],
-    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ]);
 
   for (const platform of PLATFORMS) {

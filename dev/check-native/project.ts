@@ -4,6 +4,9 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
+/** hermes-compiler ships no executable for Linux on Arm. */
+export const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
 const TOOL_ENVIRONMENT = {
   ...process.env,
   APP_VARIANT: 'production',

@@ -15,7 +15,8 @@ import { extendProfile, type ProfileOverrides } from './profiles/profile';
 import { PROFILES, type ProfileName } from './profiles/profiles';
 import { routeRequest } from './routes/router';
 import { createFaultRules, matchesPattern, type RequestPattern } from './wire/faults';
-import { createHttpServer } from './wire/http-server';
+import type { HttpRequest } from './wire/http-messages';
+import { createHttpServer, type HandlerResult } from './wire/http-server';
 import { listenOnLoopback, type Listen } from './wire/loopback-listener';
 
 /** The GUID that every fake player accepts, unless it starts unpaired. */
@@ -40,6 +41,8 @@ export interface FakePlayerOptions {
   port?: number;
   /** Replaces the loopback listener, for example with an in-memory network. */
   listen?: Listen;
+  /** Wraps the handling of every request, for example to add a real player's latency. */
+  interceptRequest?(request: HttpRequest, handleRequest: () => HandlerResult): HandlerResult;
   /** Decides session ids and shuffle orders. */
   seed?: number;
 }
@@ -55,6 +58,7 @@ export async function startFakePlayer(options: FakePlayerOptions = {}) {
     speakers = DEFAULT_SPEAKERS,
     discovery = createMemoryDiscovery(),
     listen = listenOnLoopback,
+    interceptRequest = (_request, handleRequest) => handleRequest(),
     isPaired = true,
     seed = 1,
   } = options;
@@ -72,7 +76,8 @@ export async function startFakePlayer(options: FakePlayerOptions = {}) {
     faultRules,
     listen,
     isSilent: () => state.faultModes.has('silent'),
-    handleRequest: (request) => routeRequest(state, request, crashPlayer),
+    handleRequest: (request) =>
+      interceptRequest(request, () => routeRequest(state, request, crashPlayer)),
   });
   const lifecycle = createPlayerLifecycle({ state, server, discovery, name });
   const readers = createPlayerReaders(state);

@@ -10,7 +10,7 @@ import {
 import { listenOnPort } from './listen-on-port';
 
 /** The chunk size of react-native-tcp-socket. */
-const PHONE_CHUNK_BYTES = 16 * 1024;
+export const PHONE_CHUNK_BYTES = 16 * 1024;
 
 const FAILURE_REASONS: Record<string, ConnectFailureReason> = {
   ECONNREFUSED: 'refused',

@@ -9,9 +9,12 @@ export type ProbeSubject =
   | { type: 'list'; section: LibrarySection }
   | { type: 'search'; text: string };
 
-export interface ProbeArguments {
+export interface PairedAddress {
   address: SocketAddress;
   pairingGuid: string;
+}
+
+export interface ProbeArguments extends PairedAddress {
   subject: ProbeSubject;
 }
 
@@ -35,15 +38,18 @@ function parseSubject(words: string[]): ProbeSubject {
 }
 
 /** No error message repeats an argument, since a misplaced one could be the GUID. */
+export function parsePairedAddress(addressText: string, guidText: string): PairedAddress {
+  const parsed = parseAddress(addressText);
+  if (!('address' in parsed)) throw new Error(`HOST:PORT is not valid: ${parsed.errorCode}`);
+  const pairingGuid = /^(?:0x)?([\da-f]{16})$/i.exec(guidText.trim())?.[1];
+  if (!pairingGuid) throw new Error('GUID must be 16 hex digits');
+  return { address: parsed.address, pairingGuid };
+}
+
 export function parseArguments([
   addressText = '',
   guidText = '',
   ...words
 ]: string[]): ProbeArguments {
-  const subject = parseSubject(words);
-  const parsed = parseAddress(addressText);
-  if (!('address' in parsed)) throw new Error(`HOST:PORT is not valid: ${parsed.errorCode}`);
-  const pairingGuid = /^(?:0x)?([\da-f]{16})$/i.exec(guidText.trim())?.[1];
-  if (!pairingGuid) throw new Error('GUID must be 16 hex digits');
-  return { address: parsed.address, pairingGuid, subject };
+  return { subject: parseSubject(words), ...parsePairedAddress(addressText, guidText) };
 }

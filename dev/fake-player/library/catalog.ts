@@ -10,7 +10,7 @@ import type { Track } from './track';
 import { createTrackList } from './track-list';
 
 const GENIUS_TRACK_COUNT = 25;
-const MAX_CACHED_BODIES = 32;
+const MAX_CACHED_BODIES = 64;
 
 interface CatalogOptions {
   profile: Profile;

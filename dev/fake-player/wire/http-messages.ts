@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { constants, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import type { Profile } from '@dev/fake-player/profiles/profile';
 
@@ -40,7 +40,7 @@ export function parseRequest(head: string): HttpRequest {
 const gzippedBodies = new WeakMap<Buffer, Buffer>();
 
 function gzipBody(body: Buffer): Buffer {
-  const gzipped = gzippedBodies.get(body) ?? gzipSync(body, { level: constants.Z_BEST_SPEED });
+  const gzipped = gzippedBodies.get(body) ?? gzipSync(body);
   gzippedBodies.set(body, gzipped);
   return gzipped;
 }
