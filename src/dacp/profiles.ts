@@ -59,6 +59,8 @@ const ITUNES_10: PlayerProfile = {
     hasExtendedMediaKinds: false,
     canQueryByKindAlone: true,
     canQueryDatabase: true,
+    countsContainerItems: false,
+    sortsEveryQuery: false,
     artistListing: 'names',
     hasAlbumIds: true,
     hasComposers: true,
@@ -122,6 +124,8 @@ const OWNTONE = extendProfile(ITUNES_WITH_UP_NEXT, {
   },
   library: {
     announcesChanges: false,
+    countsContainerItems: true,
+    sortsEveryQuery: true,
     hasPerPageSortHeaders: true,
     matchesAlbumArtistOnly: true,
     listsStreamsAsMusic: true,

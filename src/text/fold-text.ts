@@ -1,5 +1,8 @@
 import deburr from 'lodash/deburr';
 
+/** Words of ASCII without a backtick, one space apart. Only their case needs folding. */
+const PLAIN_TEXT = /^[!-_a-~]+(?: [!-_a-~]+)*$/;
+
 /** Replaces typographic apostrophes and quotation marks with their ASCII forms. */
 export function straightenQuotes(text: string): string {
   return text.replace(/[‘’ʼ´`]/g, "'").replace(/[“”„]/g, '"');
@@ -11,6 +14,8 @@ export function collapseSpaces(text: string): string {
 
 /** The form in which texts are compared: without case, accents, curly quotes or stray spaces. */
 export function foldText(text: string): string {
+  // On Android, Hermes calls into Java for every `normalize`.
+  if (PLAIN_TEXT.test(text)) return text.toLowerCase();
   // Recomposing restores Hangul syllables and voiced kana, whose parts are not accents.
   const unaccented = deburr(text.normalize('NFD').toLowerCase()).normalize('NFC');
   // Lower-casing picks the form of a sigma by its position in the word.

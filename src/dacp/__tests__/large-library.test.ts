@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import once from 'lodash/once';
 import sumBy from 'lodash/sumBy';
 
@@ -51,4 +52,25 @@ describe.each([
     },
     TIMEOUT_MS,
   );
+});
+
+describe('date order on an OwnTone whose tracks are fetched in two halves', () => {
+  const library = generateLibrary({ seed: 5, trackCount: 5000 });
+
+  it('starts with the newest track', async () => {
+    const { client, toSectionQuery } = await connectClient('owntone', { library });
+    const page = await client.getPage(await toSectionQuery('songs', 'dateAdded'), { offset: 0 });
+    expect(page.rows[0].id).toBe(String(maxBy(library.tracks, 'dateAdded').id));
+    expect(page.totalCount).toBe(5000);
+  });
+
+  it('includes a track that was added after the library was counted', async () => {
+    const { client, player, getLibraryId, toSectionQuery } = await connectClient('owntone', {
+      library,
+    });
+    await client.getSections(await getLibraryId());
+    player.addTracks([{ title: 'Late Arrival', dateAdded: Date.UTC(2026, 6) }]);
+    const page = await client.getPage(await toSectionQuery('songs', 'dateAdded'), { offset: 0 });
+    expect(page.rows[0].title).toBe('Late Arrival');
+  });
 });

@@ -20,7 +20,11 @@ const normalizeTarget = (target) => target.replace(/.session-id=\d+/, '').toLowe
 
 async function replayRecordings(...names) {
   const setupNames = ['server-info', 'login', 'databases', 'containers'];
-  const { address, targets } = await startReplayServer(owntone, [...setupNames, ...names]);
+  // Tracks were recorded from the base container. The client asks the database for the same rows.
+  const itemsName = names.find((name) => owntone.getRecording(name).request.includes('/items?'));
+  const { address, targets } = await startReplayServer(owntone, [...setupNames, ...names], {
+    '/databases/1/items': itemsName,
+  });
   const client = createClient(address);
   return { client, targets, ...(await client.logIn()), ...createLibraryDriver(client) };
 }

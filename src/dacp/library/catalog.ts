@@ -1,6 +1,6 @@
 import { ignoreRefusal } from '@/dacp/connection/exchange';
 import type { Requester } from '@/dacp/connection/requester';
-import { buildEqualsTerm, FIELDS } from '@/dacp/query-language';
+import { buildEqualsTerm, buildNotEqualsTerm, FIELDS } from '@/dacp/query-language';
 import type { DmapNode } from '@/dmap/dmap-node';
 import { PlayerError } from '@/player/player-error';
 
@@ -41,6 +41,16 @@ const CONTAINER_META = [
 ];
 
 export const STREAM_DATA_KIND = 1;
+/** As many as fit in one query beside `OTHER_KIND_EXCLUSIONS`. */
+const MAX_STREAM_IDS = 40;
+
+/**
+ * Excludes OwnTone's movies, podcasts, audiobooks and TV shows. It answers these clauses from an
+ * index, while a clause that selects songs makes it read every track to leave out the streams.
+ */
+export const OTHER_KIND_EXCLUSIONS = [2, 4, 8, 64].map((code) => [
+  buildNotEqualsTerm(FIELDS.extendedMediaKind, code),
+]);
 
 type ValueOf<Table> = Table[keyof Table];
 export type ContainerRole = ValueOf<typeof CONTAINER_ROLES> | 'base' | 'other';
@@ -167,14 +177,12 @@ export class Catalog {
   /** The radio streams in the Music container. Undefined where they are not listed as music. */
   getMusicStreams(database: Database): Promise<MusicStreams | undefined> {
     return loadOnce(this.streams, database.id, async () => {
-      const { listsStreamsAsMusic, maxIdsPerQuery } = this.requester.profile.library;
-      const music = listsStreamsAsMusic && (await this.findContainer(database, 'song'));
-      if (!music) return undefined;
+      if (!this.requester.profile.library.listsStreamsAsMusic) return undefined;
       const table = await ignoreRefusal(
         this.fetchUrgently({
-          ...buildItemsRequest(database.id, music.id),
-          clauses: [[buildEqualsTerm(FIELDS.dataKind, STREAM_DATA_KIND)]],
-          range: { offset: 0, limit: maxIdsPerQuery },
+          ...buildItemsRequest(database.id),
+          clauses: [[buildEqualsTerm(FIELDS.dataKind, STREAM_DATA_KIND)], ...OTHER_KIND_EXCLUSIONS],
+          range: { offset: 0, limit: MAX_STREAM_IDS },
         }),
       );
       return (

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import {
   buildKindClause,
   buildNotEqualsTerm,
@@ -8,7 +10,12 @@ import {
 import type { DmapNode } from '@/dmap/dmap-node';
 import type { Collection, LibraryRow, MediaItem, MediaKind } from '@/player/library';
 
-import type { Container, Database } from './catalog';
+import {
+  type Container,
+  type ContainerRole,
+  type Database,
+  OTHER_KIND_EXCLUSIONS,
+} from './catalog';
 import type { LibraryStore, RowSource } from './library-store';
 import { buildItemsRequest, type ServerSort } from './list-request';
 import {
@@ -31,6 +38,8 @@ export const ALBUM_ITEM_KINDS = {
 } as const;
 export type AlbumType = keyof typeof ALBUM_ITEM_KINDS;
 
+const KIND_CONTAINER_ROLES: ContainerRole[] = ['song', 'movie', 'podcast', 'audiobook', 'tvshow'];
+
 /** One library of one player. */
 export interface LibraryScope {
   store: LibraryStore;
@@ -40,7 +49,7 @@ export interface LibraryScope {
 /** How to fetch a list and read its rows. */
 export interface ListPlan<Row extends LibraryRow = LibraryRow> extends RowSource {
   readRow(row: DmapNode): Row;
-  /** Set where the query does nothing but exclude these items. */
+  /** Set where the rows are those of the Music container, less these items. */
   excludedIds?: number[];
 }
 
@@ -81,7 +90,10 @@ export async function planItems(
   sort: ServerSort,
 ): Promise<ListPlan<MediaItem>> {
   const { catalog, profile } = scope.store;
-  const plan = planContainerItems(scope, await catalog.findContainer(scope.database, 'base'), kind);
+  const container = profile.countsContainerItems
+    ? undefined
+    : await catalog.findContainer(scope.database, 'base');
+  const plan = planContainerItems(scope, container, kind);
   const isUnfiltered = kind === 'song' && !profile.canQueryByKindAlone;
   const clauses = isUnfiltered ? [] : [buildKindClause(kind, profile)];
   if (profile.canSort) {
@@ -93,19 +105,22 @@ export async function planItems(
   return { ...plan, request: { ...plan.request, clauses }, refinements };
 }
 
+/** A file's tags can give it a media kind that no container lists, and that no exclusion removes. */
+async function hasUnlistedKinds({ store, database }: LibraryScope): Promise<boolean> {
+  const containers = await store.catalog.getContainers(database);
+  const countItems = (roles: ContainerRole[]) =>
+    sumBy(containers, ({ role, itemCount }) => (roles.includes(role) ? (itemCount ?? 0) : 0));
+  return countItems(['base']) !== countItems(KIND_CONTAINER_ROLES);
+}
+
 export async function planSongs(scope: LibraryScope): Promise<ListPlan<MediaItem>> {
-  const { catalog } = scope.store;
-  const streams = await catalog.getMusicStreams(scope.database);
-  if (!streams || streams.itemIds.length < streams.totalCount) {
+  const streams = await scope.store.catalog.getMusicStreams(scope.database);
+  if (!streams || streams.itemIds.length < streams.totalCount || (await hasUnlistedKinds(scope))) {
     return planItems(scope, 'song', 'name');
   }
-  // OwnTone pages this from an index, while a media kind filter makes it read every track.
-  const plan = planContainerItems(
-    scope,
-    await catalog.findContainer(scope.database, 'song'),
-    'song',
-  );
-  const clauses = streams.itemIds.map((id) => [buildNotEqualsTerm(FIELDS.id, id)]);
+  const plan = planContainerItems(scope, undefined, 'song');
+  const streamExclusions = streams.itemIds.map((id) => [buildNotEqualsTerm(FIELDS.id, id)]);
+  const clauses = [...OTHER_KIND_EXCLUSIONS, ...streamExclusions];
   return {
     ...plan,
     request: { ...plan.request, sort: 'name', clauses },

@@ -12,7 +12,10 @@ async function hasRadio({ store: { catalog, requester }, database }: LibraryScop
 }
 
 export async function listSections(scope: LibraryScope): Promise<LibrarySection[]> {
-  const containers = await scope.store.catalog.getContainers(scope.database);
+  const [containers, isRadioAvailable] = await Promise.all([
+    scope.store.catalog.getContainers(scope.database),
+    hasRadio(scope),
+  ]);
   const hasItems = (role: ContainerRole) =>
     containers.some((container) => container.role === role && container.itemCount !== 0);
   const { library, queue } = scope.store.requester.profile;
@@ -25,7 +28,7 @@ export async function listSections(scope: LibraryScope): Promise<LibrarySection[
     composers: library.hasComposers,
     playlists: true,
     mixes: queue.playspecScope === 'media' && containers.some(({ role }) => role === 'mix'),
-    radio: await hasRadio(scope),
+    radio: isRadioAvailable,
     movies: hasItems('movie'),
     rentals: hasItems('rental'),
     tvShows: hasItems('tvshow'),
