@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import type { ControlContext } from '@/dacp/control/control-context';
 import {
   buildMoveCommand,
@@ -10,6 +12,7 @@ import { buildEqualsTerm, FIELDS } from '@/dacp/query-language';
 
 const MAX_LISTED_ENTRIES = 1000;
 const MAX_ADDED_ENTRIES = 10_000;
+const MAX_PROBE_COUNT = 4;
 /** Each entry takes one command. A longer queue keeps its new shuffled order. */
 const MAX_REORDERED_ENTRIES = 200;
 
@@ -30,19 +33,22 @@ async function probeWithMarker(context: ControlContext, queuedIds: string[], ite
   return marker?.position;
 }
 
-/** A marker beside its duplicates is listed at the end of their run, so another track is probed too. */
+/**
+ * A marker that follows a duplicate cannot be told from it, and removing the duplicate can shift
+ * the insertion position. So other tracks are probed until one gives an unambiguous result.
+ */
 async function probeInsertion(
   context: ControlContext,
   queuedIds: string[],
   loadedItemId: string | null,
 ) {
-  if (loadedItemId === null) return { position: undefined, hasMarker: false };
-  const position = await probeWithMarker(context, queuedIds, loadedItemId);
-  if (position === undefined) return { position, hasMarker: true };
-  if (queuedIds[position - 2] !== loadedItemId) return { position, hasMarker: false };
-  const otherId = queuedIds.find((itemId) => itemId !== loadedItemId);
-  const otherPosition = otherId ? await probeWithMarker(context, queuedIds, otherId) : undefined;
-  return { position: otherPosition && Math.min(position, otherPosition), hasMarker: false };
+  const markerIds = loadedItemId === null ? [] : uniq([loadedItemId, ...queuedIds]);
+  for (const markerId of markerIds.slice(0, MAX_PROBE_COUNT)) {
+    const position = await probeWithMarker(context, queuedIds, markerId);
+    if (position === undefined) return { position, hasMarker: true };
+    if (queuedIds[position - 2] !== markerId) return { position, hasMarker: false };
+  }
+  return { position: undefined, hasMarker: false };
 }
 
 /** Reverts a reshuffle, which also queues the played tracks again. */
@@ -91,7 +97,8 @@ export async function addToShuffledQueue(
   const insertion = await probeInsertion(context, queuedIds, status.nowPlaying.itemId);
   if (insertion.position === 1 && mode === 'next') return addTracks('next');
   if (insertion.position === undefined || !before.isComplete) {
-    await reshuffleFromLoadedTrack(context, status.containerItemId, insertion.hasMarker);
+    const { containerItemId: loadedIndex } = await context.status.getStatus();
+    await reshuffleFromLoadedTrack(context, loadedIndex, insertion.hasMarker);
     if (!before.isComplete || queuedIds.length > MAX_REORDERED_ENTRIES) return addTracks(mode);
     await restoreOrder(context, queuedIds);
   }
