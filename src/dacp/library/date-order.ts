@@ -8,7 +8,6 @@ import { PlayerError } from '@/player/player-error';
 
 import { readAlbumId } from './derived-lists';
 import { buildIdsRequest } from './item-lookup';
-import type { LibraryStore } from './library-store';
 import {
   ALBUM_ITEM_KINDS,
   type AlbumType,
