@@ -4,13 +4,13 @@ import { subscribeToAbort } from '@/async/abort';
 import { sleep } from '@/async/sleep';
 import { waitForState } from '@/async/wait-for-state';
 import type { Unsubscribe } from '@/device/unsubscribe';
-import { PlayerError } from '@/player/player-error';
+import { hasErrorCode, PlayerError } from '@/player/player-error';
 import type { ServerDiscovery } from '@/servers/server-discovery';
 
 import type { LinkConnector, OpenedLink } from './link-connector';
+import { addEndedLink, EMPTY_LINK_HISTORY } from './link-history';
 import { createLinkMonitor, type LinkMonitor } from './link-monitor';
 import { createNotConnectedError, type OperationGate } from './operation-gate';
-import { isFlapping, MIN_STABLE_LINK_MS } from './recovery-policy';
 import type { RetryScheduler } from './retry-scheduler';
 import { type Demand, needsLink, needsPolling } from './session-demand';
 import type { SessionProblem } from './session-problem';
@@ -36,7 +36,7 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
   const { connector, discovery, demand, gate, publisher, scheduler, diagnoseError } = options;
   let connectedMonitor: LinkMonitor | undefined;
   let releaseBrowse: Unsubscribe | undefined;
-  let unstableLinkCount = 0;
+  let history = EMPTY_LINK_HISTORY;
 
   function stopBrowsing() {
     releaseBrowse?.();
@@ -49,9 +49,8 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
   }
 
   async function announceLink(monitor: LinkMonitor, { capabilities, status }: OpenedLink) {
-    // After several short-lived links, the problem stays on screen until a link has lasted.
-    const needsStabilityCheck = isFlapping(unstableLinkCount - 1);
-    if (needsStabilityCheck) await sleep(MIN_STABLE_LINK_MS, monitor.signal);
+    const delayMs = publisher.getProblem() ? history.requiredUptimeMs : 0;
+    if (delayMs > 0) await sleep(delayMs, monitor.signal);
     if (monitor.signal.aborted) return;
 
     connectedMonitor = monitor;
@@ -62,7 +61,7 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
     });
     publisher.publishConnected(capabilities, status.nowPlaying);
     // `status` predates the wait.
-    if (needsStabilityCheck) void monitor.testLink();
+    if (delayMs > 0) void monitor.testLink();
   }
 
   /** Resolves to the error that ended the link. */
@@ -84,23 +83,27 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
     await Promise.all([announceLink(monitor, opened), pollOnDemand(monitor)]);
     unsubscribe();
 
-    if (Date.now() - openedAtMs >= MIN_STABLE_LINK_MS) unstableLinkCount = 0;
-    scheduler.startOutage(null, unstableLinkCount);
-    unstableLinkCount += 1;
+    history = addEndedLink(history, Date.now() - openedAtMs, monitor.getFailure());
+    scheduler.startOutage(null, history.linkCount - 1);
     return monitor.getFailure();
   }
 
+  function recordFailedAttempt(error: unknown): unknown {
+    // Any other error is a new problem, which the first link that opens has solved.
+    if (!hasErrorCode(error, 'loginRateLimited')) history = { ...history, requiredUptimeMs: 0 };
+    return error;
+  }
+
   async function keepConnected(signal: AbortSignal) {
-    unstableLinkCount = 0;
+    history = EMPTY_LINK_HISTORY;
     scheduler.startOutage(publisher.getProblem());
     while (!signal.aborted) {
       releaseBrowse ??= discovery.acquireBrowse();
       scheduler.recordAttempt();
       publisher.publishPhase('attempting');
-      const error = await connector.openLink(signal).then(
-        (opened) => serveLink(opened, signal),
-        (attemptError: unknown) => attemptError,
-      );
+      const error = await connector
+        .openLink(signal)
+        .then((opened) => serveLink(opened, signal), recordFailedAttempt);
       if (signal.aborted) break;
 
       const problem = diagnoseError(error);

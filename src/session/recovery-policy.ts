@@ -7,9 +7,6 @@ const GRACE_PERIOD_MS = 3000;
 /** A player that is starting or shutting down also refuses a login, so one refusal proves nothing. */
 const REFUSAL_RECHECK_MS = 2000;
 
-/** A link that fails sooner counts as a failed attempt, so that it cannot reconnect in a loop. */
-export const MIN_STABLE_LINK_MS = 2000;
-
 export interface Outage {
   startedAtMs: number;
   /** Failed attempts in a row. 0 right after the loss of a stable link. */
@@ -24,13 +21,13 @@ export interface RecoveryPlan {
 }
 
 /** 0, then 1, 2, 4 … 30 s. */
-export function getBackoffMs(failureCount: number): number {
+function getBackoffMs(failureCount: number): number {
   if (failureCount === 0) return 0;
   return Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
 }
 
 /** Whether links have failed so often in a row that the wait for the next one is noticeable. */
-export function isFlapping(failureCount: number): boolean {
+function isFlapping(failureCount: number): boolean {
   return getBackoffMs(failureCount) > GRACE_PERIOD_MS;
 }
 
