@@ -17,7 +17,8 @@ function subscribeToElapsedTime(store: Playback['store'], listener: () => void) 
 
   function scheduleTick() {
     clearTimeout(timer);
-    if (store.getState().nowPlaying?.playState !== 'playing') return;
+    const { nowPlaying } = store.getState();
+    if (nowPlaying?.playState !== 'playing' || nowPlaying.isBuffering) return;
     timer = setTimeout(handleChange, 1000 - (readElapsedMs(store) % 1000));
   }
 

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { subscribeToAbort } from '@/async/abort';
 import type { Capabilities } from '@/player/capabilities';
-import type { NowPlaying } from '@/player/now-playing';
+import { getElapsedMs, type NowPlaying } from '@/player/now-playing';
 
 import { type Demand, needsPolling } from './session-demand';
 import type { SessionProblem } from './session-problem';
@@ -34,6 +34,13 @@ export interface SessionPublisherOptions {
 /** Spares subscribers a render when nothing has changed. */
 function reuseIfEqual<Value>(previous: Value, next: Value): Value {
   return isEqual(previous, next) ? previous : next;
+}
+
+/** Stops the position of a player that is out of reach, which would otherwise look live. */
+function freezePosition({ nowPlaying, receivedAtMs }: SessionState): Partial<SessionState> {
+  if (nowPlaying?.playState !== 'playing' || nowPlaying.isBuffering) return {};
+  const elapsedMs = getElapsedMs(nowPlaying, receivedAtMs, Date.now());
+  return { nowPlaying: { ...nowPlaying, elapsedMs, isBuffering: true } };
 }
 
 export function createSessionPublisher(options: SessionPublisherOptions): SessionPublisher {
@@ -78,7 +85,10 @@ export function createSessionPublisher(options: SessionPublisherOptions): Sessio
     getPhase: () => currentPhase,
     publishPhase(phase, problem = getProblem()) {
       currentPhase = phase;
-      publishState(describeConnection(problem));
+      publishState({
+        ...describeConnection(problem),
+        ...(problem && freezePosition(store.getState())),
+      });
     },
     recordLogin() {
       libraryRevision += 1;

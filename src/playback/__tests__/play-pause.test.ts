@@ -143,3 +143,12 @@ test('listeners hear the commands of this phone, and not those of others', async
   await waitForPromise(playback.skipToNext());
   expect(commands).toEqual(['pause', 'play', 'seek', 'previous', 'next']);
 });
+
+test('the position stands still while the player is out of reach', async () => {
+  const { app, getShownElapsedMs } = await startPlayingApp();
+  await jest.advanceTimersByTimeAsync(5000);
+  const elapsedMs = getShownElapsedMs();
+  app.device.network.setType('none');
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(getShownElapsedMs()).toBe(elapsedMs);
+});
