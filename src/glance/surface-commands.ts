@@ -1,9 +1,13 @@
 import type { MediaSessionCommand } from '@/device/glance/media-session';
 import type { WidgetCommand } from '@/device/glance/widgets';
+import { VOLUME_STEP } from '@/speakers/mix-change';
 
 import type { AndroidGlanceContext } from './glance-dependencies';
 import type { SurfaceUpdater } from './surface-updater';
 import { STEP_SIGNS } from './volume-key-control';
+
+/** A drag sends many small changes. A tap at the far end of the system's slider sends one. */
+const MAX_RAISE_PER_COMMAND = 2 * VOLUME_STEP;
 
 /** Handles the buttons of every surface, also in a process that one of them has just started. */
 export function registerCommandHandlers(
@@ -11,6 +15,12 @@ export function registerCommandHandlers(
   updater: SurfaceUpdater,
 ): void {
   const { android, session, playback, speakers } = context;
+
+  function moveVolume(requestedVolume: number) {
+    const shownVolume = speakers.store.getState().masterVolume ?? 0;
+    const volume = Math.min(requestedVolume, shownVolume + MAX_RAISE_PER_COMMAND);
+    return speakers.setMasterVolume(volume, shownVolume);
+  }
 
   function sendCommand(command: MediaSessionCommand): Promise<boolean> {
     switch (command.type) {
@@ -25,7 +35,7 @@ export function registerCommandHandlers(
       case 'seek':
         return playback.seekTo(command.elapsedMs);
       case 'setVolume':
-        return speakers.setMasterVolume(command.volume);
+        return moveVolume(command.volume);
       case 'stepVolume':
         return speakers.stepMasterVolume(STEP_SIGNS[command.direction]);
     }
@@ -37,7 +47,9 @@ export function registerCommandHandlers(
   }
 
   async function connectAndSend(command: MediaSessionCommand) {
-    if (!(await waitForConnection())) return;
+    // A volume change waits inside `speakers`, which drops a raise that has waited too long.
+    const isVolumeChange = command.type === 'setVolume' || command.type === 'stepVolume';
+    if (!isVolumeChange && !(await waitForConnection())) return;
     // The update starts the service, which Android allows only shortly after a button press.
     await Promise.all([sendCommand(command), updater.updateSurfaces()]);
   }

@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import { waitForPromise } from '@dev/testing/wait-until';
 
 import { advanceSeconds, startGlanceApp } from './glance-app';
@@ -53,6 +55,7 @@ describe('watch', () => {
   test.each([
     [{ type: 'stepVolume', direction: 'up' }, 55],
     [{ type: 'setVolume', volume: 20 }, 20],
+    [{ type: 'setVolume', volume: 100 }, 60],
   ])('turns %j into a volume of %d', async (command, volume) => {
     const { player, device, controls, waitForPhone } = await startGlanceApp(WATCH_ONLY);
     device.lifecycle.setForeground(false);
@@ -64,10 +67,34 @@ describe('watch', () => {
   test('cannot exceed a volume cap', async () => {
     const { player, services, controls } = await startGlanceApp(WATCH_ONLY);
     for (const { id } of services.speakers.store.getState().speakers) {
-      await waitForPromise(services.speakers.setVolumeCap(id, 60));
+      await waitForPromise(services.speakers.setVolumeCap(id, 55));
     }
     await waitForPromise(controls.sendSessionCommand({ type: 'setVolume', volume: 100 }));
-    expect(player.getPlayback().volume).toBe(60);
+    expect(player.getPlayback().volume).toBe(55);
+  });
+
+  test('moves a volume that was lowered without a status only by its travel', async () => {
+    const { player, controls } = await startGlanceApp({ ...WATCH_ONLY, profile: 'rhythmbox' });
+    player.pause();
+    await advanceSeconds(15);
+    player.setVolume(10);
+    await waitForPromise(controls.sendSessionCommand({ type: 'setVolume', volume: 55 }));
+    expect(player.getPlayback().volume).toBe(15);
+  });
+
+  test('drops the raises that were pressed during an outage', async () => {
+    const { player, device, controls } = await startGlanceApp(WATCH_ONLY);
+    const releaseRequests = player.faults.stall('');
+    device.sockets.setLinkState('cut');
+    device.sockets.setLinkState('up');
+    await advanceSeconds(0.1);
+    const presses = times(10, () =>
+      controls.sendSessionCommand({ type: 'stepVolume', direction: 'up' }),
+    );
+    await advanceSeconds(6);
+    releaseRequests();
+    await waitForPromise(Promise.all(presses));
+    expect(player.getPlayback().volume).toBe(50);
   });
 });
 
