@@ -13,7 +13,7 @@ export function startAudioFocusControl(
   updater: SurfaceUpdater,
   callPause: CallPause,
 ): Unsubscribe {
-  const { android, presence, settings, playback, queue } = context;
+  const { android, notices, presence, settings, playback, queue } = context;
 
   function mayHoldFocus() {
     return settings.store.getState().lockControls && presence.getState() !== 'absent';
@@ -24,11 +24,11 @@ export function startAudioFocusControl(
     if (callPause.store.getState().isPausedByCall) return;
     // In the background, Android 15 grants focus only once the service runs.
     await updater.updateSurfaces();
-    if (mayHoldFocus()) await android.mediaSession.requestAudioFocus();
+    if (mayHoldFocus()) await android.mediaSession.requestAudioFocus().catch(notices.showError);
   }
 
   function abandonUnneededFocus() {
-    if (!mayHoldFocus()) void android.mediaSession.abandonAudioFocus();
+    if (!mayHoldFocus()) android.mediaSession.abandonAudioFocus().catch(notices.showError);
   }
 
   const subscriptions = [

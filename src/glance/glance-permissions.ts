@@ -6,7 +6,7 @@ export type GuardedSetting = 'notification' | 'pauseOnCall';
 
 export interface GlancePermissions {
   store: StoreApi<{ hasNotificationPermission: boolean }>;
-  /** Resolves once the settings are loaded and the permissions have been read. */
+  /** Resolves once the settings are loaded and the permissions have been read. Never rejects. */
   ready: Promise<void>;
   /** Requests the permission that `setting` needs. Sets the setting, and resolves, to the answer. */
   enableSetting(setting: GuardedSetting): Promise<boolean>;
@@ -14,7 +14,7 @@ export interface GlancePermissions {
 }
 
 export function createGlancePermissions(context: AndroidGlanceContext): GlancePermissions {
-  const { android, device, settings } = context;
+  const { android, device, notices, settings } = context;
   const permissions = {
     notification: android.notification.permission,
     pauseOnCall: android.phoneCalls.permission,
@@ -24,9 +24,13 @@ export function createGlancePermissions(context: AndroidGlanceContext): GlancePe
 
   /** The user, or Android after months without use, can revoke a permission outside the app. */
   async function readPermissions() {
-    store.setState({ hasNotificationPermission: await permissions.notification.isGranted() });
-    if (settings.store.getState().pauseOnCall && !(await permissions.pauseOnCall.isGranted())) {
-      settings.setSetting('pauseOnCall', false);
+    try {
+      store.setState({ hasNotificationPermission: await permissions.notification.isGranted() });
+      if (settings.store.getState().pauseOnCall && !(await permissions.pauseOnCall.isGranted())) {
+        settings.setSetting('pauseOnCall', false);
+      }
+    } catch (error) {
+      notices.showError(error);
     }
   }
 
@@ -34,7 +38,7 @@ export function createGlancePermissions(context: AndroidGlanceContext): GlancePe
     store,
     ready: context.ready.then(readPermissions),
     async enableSetting(setting) {
-      const isGranted = await permissions[setting].request();
+      const isGranted = await permissions[setting].request().catch(() => false);
       await readPermissions();
       settings.setSetting(setting, isGranted);
       return isGranted;

@@ -77,7 +77,9 @@ export function createSurfaceUpdater(
 
   async function applyCurrentState() {
     await permissions.ready;
-    const state = getSurfaceState(await (widgetLookup ??= widgets.hasPlacedWidget()));
+    // After a failure a widget is assumed: drawing to none is harmless, a stale one is not.
+    widgetLookup ??= widgets.hasPlacedWidget().catch(() => true);
+    const state = getSurfaceState(await widgetLookup);
     // Until the player answers or fails, the surfaces keep what an earlier process left on them.
     const isAwaitingPlayer = presence.getState() === 'unknown' && state.serverName !== null;
     if (isDisposed || isAwaitingPlayer) return;

@@ -47,6 +47,19 @@ test('resumes after a call that ends before the pause is confirmed', async () =>
   expect(await changeCallState('idle')).toBe('playing');
 });
 
+test.each([
+  ['before', 60],
+  ['during', 20],
+])('stays paused for the sleep timer when the call comes %s its fade', async (_name, seconds) => {
+  const { player, services, changeCallState } = await startCallApp();
+  services.sleepCountdown.startCountdown({ type: 'time', pauseAtMs: Date.now() + seconds * 1000 });
+  await advanceSeconds(5);
+  await changeCallState('offHook');
+  await advanceSeconds(seconds);
+  await changeCallState('idle');
+  expect(player.getPlayback()).toMatchObject({ state: 'paused', volume: 50 });
+});
+
 test('takes no audio focus when it resumes', async () => {
   const { changeCallState, getPhone } = await startCallApp();
   await changeCallState('ringing');

@@ -31,6 +31,21 @@ test('stops although the media session rejects its updates', async () => {
   expect(getPhone().foregroundService).toBeNull();
 });
 
+test.each([
+  ['the widget lookup', ({ widgets }) => jest.spyOn(widgets, 'hasPlacedWidget')],
+  ['a permission check', ({ notification }) => jest.spyOn(notification.permission, 'isGranted')],
+  [
+    'the release of audio focus',
+    ({ mediaSession }) => jest.spyOn(mediaSession, 'abandonAudioFocus'),
+  ],
+])('starts although %s rejects', async (_name, spyOnCall) => {
+  const app = await startGlanceApp({ settings: { lockControls: false, watchBridge: true } });
+  spyOnCall(app.device.glance.android).mockRejectedValue(new Error('Failed'));
+  await app.restartApp();
+  await advanceSeconds(3);
+  expect(app.getPhone().foregroundService).not.toBeNull();
+});
+
 test('restarts the idle timeout when playback resumes', async () => {
   const { player, getPhone } = await startInBackground();
   player.pause();
