@@ -43,9 +43,9 @@ export interface Services {
 }
 
 export function createServices(device: Device): Services {
-  const notices = createNotices();
+  const notices = createNotices(device.lifecycle);
   const records = createRecordStorage(device.storage, (problem) => {
-    notices.showNotice({ message: i18n.t(`errors.storage.${problem}`) });
+    notices.showNotice({ message: i18n.t(`errors.storage.${problem}`), isPersistent: true });
   });
   const settings = createSettings(records);
   const stopLanguageSync = syncLanguage(settings, device);
@@ -127,6 +127,7 @@ export function createServices(device: Device): Services {
       diagnostics.cancelChecks();
       pairing.cancelPairing();
       session.dispose();
+      notices.dispose();
     },
   };
 }
