@@ -52,7 +52,6 @@ export function createServices(device: Device): Services {
   const servers = createServers({ device, records, createClient: createDacpClient });
   const session = createSession({
     device,
-    records,
     servers,
     settings,
     createClient: createDacpClient,
@@ -63,15 +62,8 @@ export function createServices(device: Device): Services {
   const artwork = createArtwork({ device, session });
   const library = createLibraryBrowser({ session, servers, records, notices });
   const playback = createPlayback({ session, notices });
-  const speakers = createSpeakers({ session, servers, records, notices });
-  const sleepCountdown = createSleepCountdown({
-    session,
-    playback,
-    speakers,
-    servers,
-    records,
-    notices,
-  });
+  const speakers = createSpeakers({ session, servers, notices });
+  const sleepCountdown = createSleepCountdown({ session, playback, speakers, servers, notices });
   const search = createSearch({ session, servers, records, library });
   const queue = createQueue({ device, session, notices });
 

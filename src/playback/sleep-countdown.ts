@@ -4,7 +4,6 @@ import { sleep } from '@/async/sleep';
 import { waitForState } from '@/async/wait-for-state';
 import { i18n } from '@/i18n/i18n';
 import type { Notices } from '@/notices/notices';
-import type { Servers } from '@/servers/servers';
 import type { SessionState } from '@/session/session-state';
 
 import type { Playback } from './playback';
@@ -35,7 +34,6 @@ export interface SleepCountdown {
 
 export interface SleepCountdownDependencies extends VolumeFaderDependencies {
   playback: Playback;
-  servers: Servers;
   notices: Notices;
 }
 
@@ -43,7 +41,7 @@ const isConnected = ({ state }: SessionState) => state === 'connected';
 const isPlaying = ({ nowPlaying }: SessionState) => nowPlaying?.playState === 'playing';
 
 export function createSleepCountdown(dependencies: SleepCountdownDependencies): SleepCountdown {
-  const { session, playback, servers, notices } = dependencies;
+  const { session, playback, notices } = dependencies;
   const store = createStore<SleepCountdownState>(() => ({ plan: null, isActive: false }));
   const fader = createVolumeFader(dependencies);
   let controller: AbortController | undefined;
@@ -137,15 +135,12 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     if (isCheckDue && !store.getState().plan) void restoreVolumeIfSilent();
   }
 
-  const subscriptions = [
-    servers.subscribeToForget(fader.removeServer),
-    session.store.subscribe((state, previous) => {
-      const hasSwitchedServer = state.serverId !== previous.serverId;
-      if (hasSwitchedServer) stopCountdown();
-      if (hasSwitchedServer || state.problem) wasPlaying = undefined;
-      else if (state.statusCount !== previous.statusCount) handleStatus(state);
-    }),
-  ];
+  const unsubscribeFromSession = session.store.subscribe((state, previous) => {
+    const hasSwitchedServer = state.serverId !== previous.serverId;
+    if (hasSwitchedServer) stopCountdown();
+    if (hasSwitchedServer || state.problem) wasPlaying = undefined;
+    else if (state.statusCount !== previous.statusCount) handleStatus(state);
+  });
 
   return {
     store,
@@ -159,7 +154,7 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     },
     dispose() {
       controller?.abort();
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribeFromSession();
     },
   };
 }

@@ -1,10 +1,10 @@
 import PQueue from 'p-queue';
 import * as v from 'valibot';
 
+import type { Servers } from '@/servers/servers';
 import type { Session } from '@/session/session';
 import { isSameLevel } from '@/speakers/mix';
 import type { Speakers } from '@/speakers/speakers';
-import type { RecordStorage } from '@/storage/record-storage';
 
 import { getFadedVolume } from './sleep-plan';
 
@@ -24,13 +24,12 @@ export interface VolumeFader {
   lowerVolume(remainingFraction: number): Promise<void>;
   hasUnfinishedFade(): Promise<boolean>;
   restoreVolume(): Promise<void>;
-  removeServer(serverId: string): void;
 }
 
 export interface VolumeFaderDependencies {
   session: Session;
   speakers: Speakers;
-  records: RecordStorage;
+  servers: Servers;
 }
 
 interface FadeContext {
@@ -40,8 +39,8 @@ interface FadeContext {
 }
 
 export function createVolumeFader(dependencies: VolumeFaderDependencies): VolumeFader {
-  const { session, speakers, records } = dependencies;
-  const table = records.openTable({ name: 'fades', version: 1, schema: fadeSchema });
+  const { session, speakers, servers } = dependencies;
+  const table = servers.openServerTable({ name: 'fades', version: 1, schema: fadeSchema });
   const tasks = new PQueue({ concurrency: 1 });
 
   /** Resolves to null when the player of `serverId` could not be read. */
@@ -52,13 +51,14 @@ export function createVolumeFader(dependencies: VolumeFaderDependencies): Volume
   }
 
   async function readFade(serverId: string): Promise<FadeContext | undefined> {
-    const fade = await table.readRecord(serverId);
+    await table.ready;
+    const fade = table.getValue(serverId);
     const volume = fade ? await readVolume(serverId) : null;
     if (!fade || volume === null) return undefined;
     if (fade.expectedVolumes.some((expected) => isSameLevel(expected, volume))) {
       return { serverId, volume, fade };
     }
-    await table.removeRecord(serverId);
+    await table.removeValue(serverId);
     return undefined;
   }
 
@@ -83,23 +83,22 @@ export function createVolumeFader(dependencies: VolumeFaderDependencies): Volume
         if (await readFade(serverId)) return;
         const volume = await readVolume(serverId);
         if (!volume) return;
-        await table.writeRecord(serverId, { originalVolume: volume, expectedVolumes: [volume] });
+        await table.setValue(serverId, { originalVolume: volume, expectedVolumes: [volume] });
       }),
     lowerVolume: (remainingFraction) =>
       enqueueFadeTask(async ({ serverId, volume, fade }) => {
         const target = getFadedVolume(fade.originalVolume, remainingFraction);
         if (target >= volume) return;
         // Not awaited: the step would overwrite a change that the user made during the write.
-        void table.writeRecord(serverId, { ...fade, expectedVolumes: [volume, target] });
+        void table.setValue(serverId, { ...fade, expectedVolumes: [volume, target] });
         if (await speakers.setMasterVolume(target)) {
-          await table.writeRecord(serverId, { ...fade, expectedVolumes: [target] });
+          await table.setValue(serverId, { ...fade, expectedVolumes: [target] });
         }
       }),
     hasUnfinishedFade: async () => (await enqueueTask(readFade)) !== undefined,
     restoreVolume: () =>
       enqueueFadeTask(async ({ serverId, fade }) => {
-        if (await speakers.setMasterVolume(fade.originalVolume)) await table.removeRecord(serverId);
+        if (await speakers.setMasterVolume(fade.originalVolume)) await table.removeValue(serverId);
       }),
-    removeServer: (serverId) => void tasks.add(() => table.removeRecord(serverId)),
   };
 }

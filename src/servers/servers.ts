@@ -1,5 +1,5 @@
 import type { Device } from '@/device/device';
-import type { RecordStorage } from '@/storage/record-storage';
+import type { RecordStorage, TableDefinition } from '@/storage/record-storage';
 
 import { type AddressErrorCode, parseAddress } from './parse-address';
 import {
@@ -12,8 +12,9 @@ import {
 import { createSavedServers, type SavedServers } from './saved-servers';
 import { createServerDiscovery, type ServerDiscovery } from './server-discovery';
 import { findSavedServer, type Responder } from './server-identity';
+import { createServerTable, type ServerTable } from './server-table';
 
-export type AddByAddressErrorCode = AddressErrorCode | ProbeErrorCode;
+type AddByAddressErrorCode = AddressErrorCode | ProbeErrorCode;
 
 export type AddByAddressResult =
   /** A paired server answered, and now has this address. The caller connects to it. */
@@ -28,6 +29,8 @@ export interface Servers extends SavedServers {
   probePlayer(target: ProbeTarget): Promise<ProbeResult>;
   /** Never rejects. */
   addByAddress(typedText: string): Promise<AddByAddressResult>;
+  /** Starts loading the table at once. */
+  openServerTable<Value>(definition: TableDefinition<Value>): ServerTable<Value>;
 }
 
 export interface ServersDependencies {
@@ -62,5 +65,11 @@ export function createServers({ device, records, createClient }: ServersDependen
     return { type: 'paired', serverId: server.id };
   }
 
-  return { ...saved, discovery, probePlayer, addByAddress };
+  return {
+    ...saved,
+    discovery,
+    probePlayer,
+    addByAddress,
+    openServerTable: (definition) => createServerTable(records.openTable(definition), saved),
+  };
 }

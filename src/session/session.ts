@@ -7,7 +7,6 @@ import type { PlayerClient } from '@/player/player-client';
 import type { ClientFactory } from '@/servers/probe-address';
 import type { Servers } from '@/servers/servers';
 import type { Settings } from '@/settings/settings';
-import type { RecordStorage } from '@/storage/record-storage';
 
 import { type Connection, createConnection } from './connection';
 import type { LinkMonitor } from './link-monitor';
@@ -44,7 +43,6 @@ export interface Session {
 export interface SessionDependencies {
   device: Device;
   createClient: ClientFactory;
-  records: RecordStorage;
   servers: Servers;
   settings: Settings;
   /** Called once per saved server, on its first login. */
@@ -52,7 +50,7 @@ export interface SessionDependencies {
 }
 
 export function createSession(dependencies: SessionDependencies): Session {
-  const { device, records, servers, settings } = dependencies;
+  const { device, servers, settings } = dependencies;
   const store = createStore<SessionState>(() => ({
     ...DISCONNECTED_STATE,
     statusCount: 0,
@@ -63,7 +61,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     holdCount: 0,
     operationCount: 0,
   }));
-  const snapshots = createSnapshotCache(records);
+  const snapshots = createSnapshotCache(servers);
   const limiter = createLoginLimiter();
   let connection: Connection | undefined;
   let isDisposed = false;
@@ -110,7 +108,6 @@ export function createSession(dependencies: SessionDependencies): Session {
     device.lifecycle.subscribe((isForeground) => demand.setState({ isForeground })),
     servers.subscribeToForget((serverId) => {
       if (store.getState().serverId === serverId) disconnect();
-      snapshots.removeSnapshot(serverId);
     }),
   ];
 
@@ -124,7 +121,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     refreshStatus: () => runOnLink((monitor) => monitor.refreshStatus()).catch(noop),
     acquireHold: () => acquireDemand(demand, 'holdCount'),
     async restoreSession() {
-      await snapshots.loadSnapshots();
+      await snapshots.ready;
       const { lastServerId } = settings.store.getState();
       if (lastServerId !== null) connect(lastServerId);
     },

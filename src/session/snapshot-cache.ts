@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import type { Capabilities } from '@/player/capabilities';
 import { MEDIA_KINDS } from '@/player/library';
 import type { NowPlaying } from '@/player/now-playing';
-import type { RecordStorage } from '@/storage/record-storage';
+import type { Servers } from '@/servers/servers';
 
 /** What the app paints before the player has answered. */
 export interface Snapshot {
@@ -52,40 +52,31 @@ const snapshotSchema: v.GenericSchema<unknown, Snapshot> = v.object({
 });
 
 export interface SnapshotCache {
-  loadSnapshots(): Promise<void>;
+  ready: Promise<void>;
   getSnapshot(serverId: string): Snapshot | undefined;
-  /** Writes to storage only when more than the position has changed. */
+  /** Does nothing when only the position has changed. */
   setSnapshot(serverId: string, snapshot: Snapshot): void;
-  removeSnapshot(serverId: string): void;
 }
 
 function omitPosition({ capabilities, nowPlaying }: Snapshot) {
   return { capabilities, nowPlaying: omit(nowPlaying, 'elapsedMs') };
 }
 
-export function createSnapshotCache(records: RecordStorage): SnapshotCache {
-  const table = records.openTable({
+export function createSnapshotCache(servers: Servers): SnapshotCache {
+  const table = servers.openServerTable({
     name: 'snapshots',
     version: 1,
     schema: snapshotSchema,
     isCache: true,
   });
-  let snapshots = new Map<string, Snapshot>();
 
   return {
-    async loadSnapshots() {
-      snapshots = await table.readAllRecords();
-    },
-    getSnapshot: (serverId) => snapshots.get(serverId),
+    ready: table.ready,
+    getSnapshot: table.getValue,
     setSnapshot(serverId, snapshot) {
-      const previous = snapshots.get(serverId);
-      snapshots.set(serverId, snapshot);
+      const previous = table.getValue(serverId);
       if (previous && isEqual(omitPosition(previous), omitPosition(snapshot))) return;
-      void table.writeRecord(serverId, snapshot);
-    },
-    removeSnapshot(serverId) {
-      snapshots.delete(serverId);
-      void table.removeRecord(serverId);
+      void table.setValue(serverId, snapshot);
     },
   };
 }

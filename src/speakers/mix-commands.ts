@@ -91,8 +91,8 @@ export function createMixCommands(context: CommandContext) {
     const serverId = getMixer()?.serverId;
     if (serverId === undefined) return false;
     const cap = Math.max(MIN_CAP, clampLevel(requestedCap, MAX_VOLUME));
-    if (cap === MAX_VOLUME) records.caps.removeValue(serverId, speakerId);
-    else records.caps.setValue(serverId, speakerId, cap);
+    if (cap === MAX_VOLUME) void records.caps.removeValue(serverId, speakerId);
+    else void records.caps.setValue(serverId, cap, speakerId);
     return runChange({ type: 'enforceCap', speakerId });
   }
 

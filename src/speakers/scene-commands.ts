@@ -29,7 +29,7 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
   }
 
   function writeScene(serverId: string, scene: Scene) {
-    records.scenes.setValue(serverId, scene.id, scene);
+    void records.scenes.setValue(serverId, scene, scene.id);
     publishState();
   }
 
@@ -59,9 +59,9 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
     validateSceneName,
     saveScene(typedName) {
       const name = collapseSpaces(typedName);
-      if (!storeScene({ id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() }))
-        return;
-      notices.showNotice({ message: i18n.t('speakers.scenes.saved', { name }) });
+      const scene = { id: uniqueId(`${Date.now()}-`), name, speakers: captureSpeakers() };
+      if (storeScene(scene))
+        notices.showNotice({ message: i18n.t('speakers.scenes.saved', { name }) });
     },
     renameScene(scene, typedName) {
       storeScene({ ...scene, name: collapseSpaces(typedName) });
@@ -74,7 +74,7 @@ export function createSceneCommands(context: CommandContext): SceneCommands {
     deleteScene(scene) {
       const mixer = getMixer();
       if (!mixer) return;
-      records.scenes.removeValue(mixer.serverId, scene.id);
+      void records.scenes.removeValue(mixer.serverId, scene.id);
       publishState();
       offerUndo('deleted', mixer.serverId, scene);
     },

@@ -13,7 +13,6 @@ import { findDropouts, type SpeakerFailure } from './speaker-failure';
 import type { SpeakerRecords } from './speaker-records';
 import type { SpeakersState } from './speakers-state';
 
-const MIX_RECORD_ID = 'last';
 const SAVE_INTERVAL_MS = 1000;
 /** For players with one fixed speaker, of which Rhythmbox sends a status every second. */
 const FIXED_SPEAKER_REFRESH_INTERVAL_MS = 10_000;
@@ -38,10 +37,10 @@ export function createServerMixer(options: ServerMixerOptions) {
   let isMixLive = false;
   let isDisposed = false;
 
-  const getMix = () => mix ?? records.mixes.getValues(serverId)[MIX_RECORD_ID] ?? null;
-  const getCaps = () => records.caps.getValues(serverId);
+  const getMix = () => mix ?? records.mixes.getValue(serverId) ?? null;
+  const getCaps = () => records.caps.getItems(serverId);
   const saveMix = throttle(
-    (value: Mix) => records.mixes.setValue(serverId, MIX_RECORD_ID, value),
+    (value: Mix) => records.mixes.setValue(serverId, value),
     SAVE_INTERVAL_MS,
   );
 
@@ -91,7 +90,7 @@ export function createServerMixer(options: ServerMixerOptions) {
     refreshMix: queue.refreshMix,
     getState(): SpeakersState {
       const { masterVolume = null, speakers = [] } = queue.getOptimisticMix() ?? {};
-      const scenes = sortBy(records.scenes.getValues(serverId), ({ name }) => foldText(name));
+      const scenes = sortBy(records.scenes.getItems(serverId), ({ name }) => foldText(name));
       return { masterVolume, speakers, caps: getCaps(), scenes, failures, loadError };
     },
     async sendChange(change: MixChange): Promise<ChangeResult> {

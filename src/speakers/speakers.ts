@@ -5,7 +5,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Notices } from '@/notices/notices';
 import type { Servers } from '@/servers/servers';
 import type { Session } from '@/session/session';
-import type { RecordStorage } from '@/storage/record-storage';
 
 import { createMixCommands, type MixCommands } from './mix-commands';
 import { createSceneCommands, type SceneCommands } from './scene-commands';
@@ -26,14 +25,13 @@ export interface Speakers extends MixCommands, SceneCommands {
 export interface SpeakersDependencies {
   session: Session;
   servers: Servers;
-  records: RecordStorage;
   notices: Notices;
 }
 
 export function createSpeakers(dependencies: SpeakersDependencies): Speakers {
   const { session, servers, notices } = dependencies;
   const store = createStore(() => EMPTY_SPEAKERS_STATE);
-  const records = openSpeakerRecords(dependencies.records);
+  const records = openSpeakerRecords(servers);
   let mixer: ServerMixer | undefined;
 
   function publishState() {
@@ -53,12 +51,9 @@ export function createSpeakers(dependencies: SpeakersDependencies): Speakers {
     publishState();
   }
 
-  const subscriptions = [
-    session.store.subscribe(({ serverId }, previous) => {
-      if (serverId !== previous.serverId) selectServer(serverId);
-    }),
-    servers.subscribeToForget(records.removeServer),
-  ];
+  const unsubscribeFromSession = session.store.subscribe(({ serverId }, previous) => {
+    if (serverId !== previous.serverId) selectServer(serverId);
+  });
   void records.ready.then(publishState);
 
   return {
@@ -68,7 +63,7 @@ export function createSpeakers(dependencies: SpeakersDependencies): Speakers {
     refreshSpeakers: async () => mixer?.refreshMix(),
     dismissFailure: (speakerId) => mixer?.dismissFailure(speakerId),
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribeFromSession();
       mixer?.dispose();
     },
   };

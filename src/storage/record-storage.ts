@@ -21,6 +21,7 @@ export interface RecordTable<Value> {
   readRecord(id: string): Promise<Value | undefined>;
   readAllRecords(): Promise<Map<string, Value>>;
   writeRecord(id: string, value: Value): Promise<void>;
+  /** Also removes a damaged predecessor of the record. */
   removeRecord(id: string): Promise<void>;
 }
 
@@ -43,6 +44,7 @@ export function createRecordStorage(
   function openTable<Value>(definition: TableDefinition<Value>): RecordTable<Value> {
     const { name, version, schema, isCache } = definition;
     const getKey = (id: string) => `${name}:v${version}:${id}`;
+    const getQuarantineKey = (id: string) => `damaged:${getKey(id)}`;
 
     function reportProblem(problem: StorageProblem): undefined {
       if (!isCache) onProblem(problem);
@@ -54,7 +56,7 @@ export function createRecordStorage(
 
     /** Renames the key, so that the record is reported once and its bytes are kept. */
     async function quarantineRecord(id: string, json: string) {
-      const isKept = isCache || (await queue.writeValue(`damaged:${getKey(id)}`, json));
+      const isKept = isCache || (await queue.writeValue(getQuarantineKey(id), json));
       if (isKept) await queue.writeValue(getKey(id), null);
     }
 
@@ -96,7 +98,9 @@ export function createRecordStorage(
       readRecord,
       readAllRecords,
       writeRecord: (id, value) => writeValue(id, JSON.stringify(value)),
-      removeRecord: (id) => writeValue(id, null),
+      async removeRecord(id) {
+        await Promise.all([writeValue(id, null), queue.writeValue(getQuarantineKey(id), null)]);
+      },
     };
   }
 
