@@ -29,6 +29,6 @@ void i18n.init({
 export function activateLanguage(language: Language, languageTags: string[]): void {
   const locale = getRegionalLocale(language, languageTags);
   if (locale === i18n.language) return;
-  i18n.addResourceBundle(locale, 'translation', CATALOGUE_LOADERS[language]?.() ?? en);
+  i18n.addResourceBundle(locale, 'translation', CATALOGUE_LOADERS[language]());
   void i18n.changeLanguage(locale);
 }
