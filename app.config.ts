@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { BLOCKED_PERMISSIONS } from './plugins/android-permissions';
+import { LANGUAGES } from './src/i18n/languages';
 import { SEED_COLOR } from './src/theme/tokens';
 
 /** `APP_VARIANT` selects one. The variants install side by side. */
@@ -57,7 +58,8 @@ const config: ExpoConfig = {
     // Mods run in the reverse order of this list, so this one sees what all the others added.
     './plugins/with-no-remote-push.ts',
     'expo-router',
-    'expo-localization',
+    // Lists Divan under the per-app language settings of both systems.
+    ['expo-localization', { supportedLocales: [...LANGUAGES] }],
     // modules/media-controls uses notification channels and audio focus requests from API 26.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: SEED_COLOR }],

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { AndroidConfig, type ConfigPlugin, withStringsXml } from 'expo/config-plugins';
@@ -6,12 +6,8 @@ import { AndroidConfig, type ConfigPlugin, withStringsXml } from 'expo/config-pl
 import { type Language, LANGUAGES } from '../src/i18n/languages';
 import type englishCatalogue from '../src/i18n/locales/en.json';
 
-function getCataloguePath(language: Language): string {
-  return path.join(__dirname, '../src/i18n/locales', `${language}.json`);
-}
-
-function readSystemStrings(language: Language) {
-  const json = readFileSync(getCataloguePath(language), 'utf8');
+export function readSystemStrings(language: Language) {
+  const json = readFileSync(path.join(__dirname, `../src/i18n/locales/${language}.json`), 'utf8');
   const catalogue: typeof englishCatalogue = JSON.parse(json);
   const { system } = catalogue.glance;
   return {
@@ -30,9 +26,8 @@ function readSystemStrings(language: Language) {
 /** Copies the texts that the system shows without running Divan out of the message catalogues. */
 const withSystemStrings: ConfigPlugin = (config) => {
   const defaults = readSystemStrings('en');
-  const languages = LANGUAGES.filter((language) => existsSync(getCataloguePath(language)));
   config.locales = Object.fromEntries(
-    languages.map((language) => [language, readSystemStrings(language)]),
+    LANGUAGES.map((language) => [language, readSystemStrings(language)]),
   );
   config.ios = { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...defaults.ios } };
 

@@ -13,6 +13,7 @@ import {
 import { checkAutolinking, checkModuleInterfaces } from './autolinking';
 import { checkBundles } from './bundles';
 import { checkIosProject } from './ios-project';
+import { checkAndroidLanguages, checkIosLanguages } from './languages';
 import { prebuildInto } from './prebuild';
 
 /** In order: the checks after `prebuildInto` read what it writes to `workDirectory`. */
@@ -26,6 +27,8 @@ const CHECKS: Record<string, (workDirectory: string) => void | Promise<void>> = 
   'Android has the widgets, for the lock screen too': checkWidgets,
   'Android serves widget images to widget hosts only': checkWidgetImageProvider,
   'Android has every string that it refers to': checkStringResources,
+  'Android has the widget texts in every language': checkAndroidLanguages,
+  'iOS has the permission text in every language': checkIosLanguages,
   'iOS has the local network keys and no entitlement': checkIosProject,
   'The bundles hold the real adapters and no dev tooling': (workDirectory) =>
     checkBundles(path.join(workDirectory, 'dist')),
