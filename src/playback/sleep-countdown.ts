@@ -15,6 +15,8 @@ const FADE_STEP_COUNT = 16;
 const RESTORE_DELAY_MS = 2500;
 /** A pause that came even later could stop music that someone has started since. */
 const MAX_OUTAGE_MS = 10 * 60_000;
+/** Bounds the wake lock of a countdown that waits for the end of a paused track. */
+const MAX_TRACK_PAUSE_MS = 30 * 60_000;
 
 export interface SleepCountdownState {
   plan: SleepPlan | null;
@@ -59,12 +61,26 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     releaseHold();
   }
 
+  /** Resolves to false when the track stays paused for too long. */
+  function waitForResume(signal: AbortSignal) {
+    const options = { signal, timeoutMs: MAX_TRACK_PAUSE_MS };
+    return waitForState(
+      playback.store,
+      (state) => state.nowPlaying?.playState !== 'paused',
+      options,
+    );
+  }
+
   /** Resolves to the time of the pause, or to null when there is nothing left to pause. */
   async function waitForFadeStart(plan: SleepPlan, signal: AbortSignal) {
     while (!signal.aborted) {
       const status = playback.store.getState();
       const pauseAtMs = getPauseTimeMs(plan, status, Date.now());
       if (pauseAtMs === null) break;
+      if (pauseAtMs === Infinity) {
+        if (await waitForResume(signal)) continue;
+        break;
+      }
       const fadeAtMs = pauseAtMs - getFadeDurationMs(plan);
       const timeoutMs = fadeAtMs - Date.now();
       await waitForState(playback.store, (state) => state !== status, { signal, timeoutMs });
@@ -90,6 +106,10 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     fade.abort();
   }
 
+  function reportMissedPause() {
+    notices.showNotice({ message: i18n.t('playback.sleep.missed'), isPersistent: true });
+  }
+
   async function runCountdown(plan: SleepPlan, signal: AbortSignal) {
     const pauseAtMs = await waitForFadeStart(plan, signal);
     if (pauseAtMs !== null && !signal.aborted) {
@@ -98,7 +118,7 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
       const canPause =
         timeoutMs > 0 && (await waitForState(session.store, isConnected, { signal, timeoutMs }));
       if (canPause) await playback.pause();
-      else if (!signal.aborted) notices.showNotice({ message: i18n.t('playback.sleep.missed') });
+      else if (!signal.aborted) reportMissedPause();
       await sleep(RESTORE_DELAY_MS, signal);
     }
     if (signal.aborted) return;
@@ -128,6 +148,13 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
     void runWithHold(fader.restoreVolume);
   }
 
+  function handleServerSwitch({ serverId }: SessionState) {
+    if (store.getState().plan && serverId !== null) {
+      notices.showNotice({ message: i18n.t('playback.sleep.cancelledBySwitch') });
+    }
+    stopCountdown();
+  }
+
   /** Finishes a fade that a killed process, an outage or a server switch has interrupted. */
   function handleStatus(state: SessionState) {
     const isCheckDue = wasPlaying === undefined || (wasPlaying && !isPlaying(state));
@@ -137,7 +164,7 @@ export function createSleepCountdown(dependencies: SleepCountdownDependencies): 
 
   const unsubscribeFromSession = session.store.subscribe((state, previous) => {
     const hasSwitchedServer = state.serverId !== previous.serverId;
-    if (hasSwitchedServer) stopCountdown();
+    if (hasSwitchedServer) handleServerSwitch(state);
     if (hasSwitchedServer || state.problem) wasPlaying = undefined;
     else if (state.statusCount !== previous.statusCount) handleStatus(state);
   });

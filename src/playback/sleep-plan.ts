@@ -1,6 +1,7 @@
 import { getElapsedMs } from '@/player/now-playing';
 
 import type { TimedStatus } from './displayed-status';
+import { hasLoadedTrack } from './playback-rules';
 
 const TIMED_FADE_MS = 30_000;
 /** Short, so that the end of the track is still heard. */
@@ -20,8 +21,8 @@ export function getFadeDurationMs(plan: SleepPlan): number {
 export function getPauseTimeMs(plan: SleepPlan, status: TimedStatus, nowMs: number): number | null {
   if (plan.type === 'time') return plan.pauseAtMs;
   const { nowPlaying, receivedAtMs } = status;
-  if (!nowPlaying || nowPlaying.totalMs === 0) return null;
-  if (nowPlaying.playState !== 'playing') return Infinity;
+  if (!hasLoadedTrack(nowPlaying) || nowPlaying.totalMs === 0) return null;
+  if (nowPlaying.playState === 'paused') return Infinity;
   const remainingMs = nowPlaying.totalMs - getElapsedMs(nowPlaying, receivedAtMs, nowMs);
   return nowMs + remainingMs - TRACK_END_MARGIN_MS;
 }

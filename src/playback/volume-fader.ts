@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import type { Servers } from '@/servers/servers';
 import type { Session } from '@/session/session';
-import { isSameLevel } from '@/speakers/mix';
+import { getActiveIds, isSameLevel } from '@/speakers/mix';
 import type { Speakers } from '@/speakers/speakers';
 
 import { getFadedVolume } from './sleep-plan';
@@ -12,12 +12,14 @@ const fadeSchema = v.object({
   originalVolume: v.number(),
   /** What the fade has set. There are two while it is unknown whether a step has arrived. */
   expectedVolumes: v.array(v.number()),
+  /** The speakers that were active at `originalVolume`. */
+  speakerIds: v.array(v.string()),
 });
 type Fade = v.InferOutput<typeof fadeSchema>;
 
 /**
  * Lowers the selected server's master volume and stores the one to restore. A fade is forgotten as
- * soon as the volume is not what it set, since the user has then chosen another.
+ * soon as the user has chosen another volume or speaker.
  */
 export interface VolumeFader {
   startFade(): Promise<void>;
@@ -50,14 +52,20 @@ export function createVolumeFader(dependencies: VolumeFaderDependencies): Volume
     return session.store.getState().serverId === serverId && !loadError ? masterVolume : null;
   }
 
+  function isFadeUntouched({ expectedVolumes, speakerIds }: Fade, volume: number) {
+    return (
+      volume > 0 &&
+      expectedVolumes.some((expected) => isSameLevel(expected, volume)) &&
+      getActiveIds(speakers.store.getState()).every((id) => speakerIds.includes(id))
+    );
+  }
+
   async function readFade(serverId: string): Promise<FadeContext | undefined> {
     await table.ready;
     const fade = table.getValue(serverId);
     const volume = fade ? await readVolume(serverId) : null;
     if (!fade || volume === null) return undefined;
-    if (fade.expectedVolumes.some((expected) => isSameLevel(expected, volume))) {
-      return { serverId, volume, fade };
-    }
+    if (isFadeUntouched(fade, volume)) return { serverId, volume, fade };
     await table.removeValue(serverId);
     return undefined;
   }
@@ -83,7 +91,11 @@ export function createVolumeFader(dependencies: VolumeFaderDependencies): Volume
         if (await readFade(serverId)) return;
         const volume = await readVolume(serverId);
         if (!volume) return;
-        await table.setValue(serverId, { originalVolume: volume, expectedVolumes: [volume] });
+        await table.setValue(serverId, {
+          originalVolume: volume,
+          expectedVolumes: [volume],
+          speakerIds: getActiveIds(speakers.store.getState()),
+        });
       }),
     lowerVolume: (remainingFraction) =>
       enqueueFadeTask(async ({ serverId, volume, fade }) => {

@@ -24,6 +24,10 @@ export function getActiveSpeakers({ speakers }: Pick<Levels, 'speakers'>): Speak
   return speakers.filter(({ active }) => active);
 }
 
+export function getActiveIds(levels: Pick<Levels, 'speakers'>): string[] {
+  return getActiveSpeakers(levels).map(({ id }) => id);
+}
+
 export function findSpeaker({ speakers }: Levels, speakerId: string): Speaker | undefined {
   return speakers.find(({ id }) => id === speakerId);
 }

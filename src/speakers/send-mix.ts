@@ -7,6 +7,7 @@ import type { Speaker, SpeakerListing } from '@/player/speaker';
 
 import {
   findSpeaker,
+  getActiveIds,
   getActiveSpeakers,
   getScaledLevel,
   isSameLevel,
@@ -32,10 +33,6 @@ export interface SendResult {
   /** What the player reported after the last request. */
   listing: SpeakerListing;
   failures: SpeakerFailure[];
-}
-
-function getActiveIds(levels: Levels): string[] {
-  return getActiveSpeakers(levels).map(({ id }) => id);
 }
 
 function getLevelChange(before: Levels, { id, volume }: Speaker): number {

@@ -68,6 +68,15 @@ test('"end of track" waits while the track is paused', async () => {
   expect(sleepCountdown.store.getState().plan).toEqual({ type: 'endOfTrack' });
 });
 
+test('"end of track" releases the wake lock after half an hour of pause', async () => {
+  const { app, player } = await startPlayingApp();
+  app.services.sleepCountdown.startCountdown({ type: 'endOfTrack' });
+  player.pause();
+  app.device.lifecycle.setForeground(false);
+  await advanceTime(45 * 60_000);
+  expect(app.device.glance.store.getState().foregroundService).toBeNull();
+});
+
 test.each(['itunes12', 'owntone'])(
   'the balance of the speakers survives on %s',
   async (profile) => {
@@ -101,6 +110,32 @@ test.each([
   void setVolume(context);
   await advanceTime(COUNTDOWN_MS);
   expect(context.player.getPlayback()).toMatchObject({ state: 'paused', volume: 25 });
+});
+
+test('a mute at the quiet end of the fade stays', async () => {
+  const speakers = [{ name: 'Computer', isActive: true, level: 10 }];
+  const { app, player } = await startCountdownApp({ speakers });
+  await advanceTime(COUNTDOWN_MS);
+  await waitForPromise(app.services.speakers.setMuted(true));
+  await advanceTime(COUNTDOWN_MS);
+  expect(player.getPlayback().volume).toBe(0);
+});
+
+test('a scene that happens to have the faded volume is not raised afterwards', async () => {
+  const speakers = [...SPEAKERS, { name: 'Bedroom', level: 5 }];
+  const { app, player } = await startCountdownApp({ speakers });
+  await advanceTime(COUNTDOWN_MS);
+  const bedroom = { ...player.getSpeaker('Bedroom'), volume: player.getPlayback().volume };
+  await waitForPromise(app.services.speakers.recallScene({ speakers: [bedroom] }));
+  await advanceTime(COUNTDOWN_MS);
+  expect(player.getSpeaker('Bedroom').level).toBe(7);
+});
+
+test('a cap that is set during the fade limits the restored volume', async () => {
+  const { app, player } = await startFadingApp();
+  await waitForPromise(app.services.speakers.setVolumeCap(player.getSpeaker('Computer').id, 50));
+  await advanceTime(COUNTDOWN_MS);
+  expect(listLevels(player)).toEqual([50, 25]);
 });
 
 test('the volume stays low when the pause fails', async () => {
@@ -138,6 +173,15 @@ test('switching servers during the fade leaves the next server alone', async () 
   app.services.session.connect(second.serverId);
   await advanceTime(COUNTDOWN_MS);
   expect(second.player.getPlayback()).toMatchObject({ state: 'playing', volume: 50 });
+});
+
+test('switching servers says that the countdown has ended', async () => {
+  const { app } = await startCountdownApp();
+  const second = await app.addPairedPlayer();
+  app.services.session.connect(second.serverId);
+  expect(app.noticeMessages).toEqual([
+    'The sleep timer was turned off because you switched players.',
+  ]);
 });
 
 describe('after the app was killed during the fade', () => {
