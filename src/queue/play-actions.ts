@@ -23,18 +23,19 @@ const STALE_READ_TIMEOUT_MS = 150;
 async function captureSnapshot(context: QueueContext, access: QueueAccess, needsRead: boolean) {
   const { session, store } = context;
   if (session.store.getState().capabilities?.queue.listing === 'none') return null;
+  const { lastStation } = store.getState();
   if (needsRead) {
     const read = access.fetchContents().catch(noop);
     const contents = await Promise.race([read, sleep(STALE_READ_TIMEOUT_MS)]);
     if (contents) {
       access.publishContents(contents);
-      return createSnapshot(access.contents, contents.nowPlaying);
+      return createSnapshot(access.contents, contents.nowPlaying, lastStation);
     }
   }
   const { nowPlaying, receivedAtMs } = session.store.getState();
   if (!nowPlaying) return null;
   const elapsedMs = getElapsedMs(nowPlaying, receivedAtMs, Date.now());
-  return createSnapshot(store.getState().contents, { ...nowPlaying, elapsedMs });
+  return createSnapshot(store.getState().contents, { ...nowPlaying, elapsedMs }, lastStation);
 }
 
 /** After any other error the queue may be lost: OwnTone clears it before it tries a station. */
@@ -85,11 +86,18 @@ export function startMix(context: QueueContext, seed: ItemRef): Promise<void> {
 }
 
 export async function playMedia(context: QueueContext, request: PlayRequest): Promise<void> {
-  const { notices, tasks } = context;
+  const { notices, store, tasks } = context;
+  const { target, mode } = request;
   const message = describePlayRequest(request);
-  if (request.mode === 'play' || request.mode === 'shuffle') {
-    return startPlayback(context, (client) => client.playMedia(request), message);
+
+  async function startTarget(client: PlayerClient) {
+    await client.playMedia(request);
+    if (target.type === 'item' && target.item.kind === 'station') {
+      store.setState({ lastStation: target.item });
+    }
   }
+
+  if (mode === 'play' || mode === 'shuffle') return startPlayback(context, startTarget, message);
   try {
     await tasks.runTask((access) => access.client.playMedia(request));
     notices.showNotice({ message });
@@ -104,13 +112,14 @@ export async function playRow(
   row: QueueRow,
   jump: QueueTask<EditOutcome>,
 ): Promise<void> {
-  const { session, tasks, undoStack } = context;
+  const { session, store, tasks, undoStack } = context;
   let step: ReplacementStep | undefined;
   try {
     const outcome = await tasks.runTask(async (access) => {
       await access.readContents();
       const { contents } = access;
-      step = undoStack.recordReplacement(createSnapshot(contents, contents.nowPlaying));
+      const snapshot = createSnapshot(contents, contents.nowPlaying, store.getState().lastStation);
+      step = undoStack.recordReplacement(snapshot);
       return jump(access);
     });
     if (isApplied(outcome)) context.playbackStarts.emit();

@@ -1,4 +1,8 @@
+import differenceBy from 'lodash/differenceBy';
+
+import type { MediaItem } from '@/player/library';
 import type { NowPlaying } from '@/player/now-playing';
+import type { PlayTarget } from '@/player/play-request';
 
 import type { QueueAccess } from './queue-access';
 import { listItemIds, type QueueContents, type QueueRow, toItemList } from './queue-contents';
@@ -8,7 +12,8 @@ const MIN_REMAINING_MS_FOR_EARLY_SEEK = 30_000;
 
 /** What Undo needs to rebuild a queue that was replaced. */
 export interface QueueSnapshot {
-  track: Pick<QueueRow, 'libraryId' | 'itemId'>;
+  /** The loaded track or station. */
+  target: PlayTarget;
   /** 0 where the track cannot seek. */
   elapsedMs: number;
   totalMs: number;
@@ -26,25 +31,32 @@ function advanceContents(contents: QueueContents | null, nowPlaying: NowPlaying)
   return { rows: contents.rows.slice(loadedPosition), isComplete: contents.isComplete };
 }
 
+function getLoadedTarget(nowPlaying: NowPlaying, lastStation: MediaItem | null): PlayTarget | null {
+  const { itemId, libraryId, title } = nowPlaying;
+  if (itemId !== null && libraryId !== null) return toItemList([{ libraryId, itemId }]);
+  return lastStation?.title === title ? { type: 'item', item: lastStation } : null;
+}
+
 /** `nowPlaying` may be newer than `contents`. Returns null when no track is known by its id. */
 export function createSnapshot(
   contents: QueueContents | null,
   nowPlaying: NowPlaying,
+  lastStation: MediaItem | null,
 ): QueueSnapshot | null {
-  const { itemId, libraryId, playState, totalMs, shuffle: isShuffled } = nowPlaying;
+  const { playState, totalMs, shuffle: isShuffled } = nowPlaying;
   const { rows, isComplete } = advanceContents(contents, nowPlaying);
   const isPlaying = playState === 'playing';
-  if (itemId !== null && libraryId !== null) {
+  const target = getLoadedTarget(nowPlaying, lastStation);
+  if (target) {
     const elapsedMs = nowPlaying.canSeek ? nowPlaying.elapsedMs : 0;
-    const track = { libraryId, itemId };
-    return { track, elapsedMs, totalMs, isPlaying, isShuffled, rows, isComplete };
+    return { target, elapsedMs, totalMs, isPlaying, isShuffled, rows, isComplete };
   }
 
-  // The player is stopped, or plays a stream, which has no id.
+  // The player is stopped, or plays a stream that was started elsewhere.
   const [firstRow, ...otherRows] = rows;
   if (!firstRow) return null;
   return {
-    track: firstRow,
+    target: toItemList([firstRow]),
     elapsedMs: 0,
     totalMs: firstRow.durationMs,
     isPlaying,
@@ -54,19 +66,26 @@ export function createSnapshot(
   };
 }
 
+/** Together with a station, a player may queue the other stations of its list. */
+async function listMissingRows(access: QueueAccess, { target, rows }: QueueSnapshot) {
+  if (target.type === 'itemList') return rows;
+  return differenceBy(rows, (await access.fetchContents()).rows, 'itemId');
+}
+
 export async function restoreSnapshot(
   access: QueueAccess,
   snapshot: QueueSnapshot,
   canPlayNext: boolean,
 ): Promise<void> {
-  const { track, elapsedMs, totalMs, isPlaying, isShuffled, rows } = snapshot;
+  const { target, elapsedMs, totalMs, isPlaying, isShuffled } = snapshot;
   const seeksEarly = isPlaying && totalMs - elapsedMs >= MIN_REMAINING_MS_FOR_EARLY_SEEK;
 
-  await access.client.playMedia({ target: toItemList([track]), mode: 'play' });
+  await access.client.playMedia({ target, mode: 'play' });
   if (!isPlaying) await access.client.pause();
   if (elapsedMs > 0 && seeksEarly) await access.client.seekTo(elapsedMs);
   // Turning shuffle on reorders the queued rows, and so does `append` while it is on.
   if (isShuffled) await access.client.setShuffle(true);
+  const rows = await listMissingRows(access, snapshot);
   if (rows.length > 0) {
     const mode = isShuffled && canPlayNext ? 'next' : 'append';
     await access.client.playMedia({ target: toItemList(rows), mode });

@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { MediaItem } from '@/player/library';
+
 import type { QueueContents, QueueRow } from './queue-contents';
 import { applyEdit, type QueueEdit } from './queue-edits';
 
@@ -14,6 +16,8 @@ export interface QueueState {
   /** The error of the last background read, or null. */
   error: unknown;
   rowLimit: number;
+  /** The latest one that this phone started. The status of a stream has no item id. */
+  lastStation: MediaItem | null;
 }
 
 export type QueueStateStore = StoreApi<QueueState>;
@@ -23,6 +27,7 @@ export const INITIAL_QUEUE_STATE: QueueState = {
   pendingEdits: [],
   error: null,
   rowLimit: ROW_LIMIT_STEP,
+  lastStation: null,
 };
 
 // Selectors run several times for one state.

@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@/device/unsubscribe';
 import type { Notices } from '@/notices/notices';
 import type { ItemRef, PlayRequest } from '@/player/play-request';
 import type { Session } from '@/session/session';
+import type { SessionState } from '@/session/session-state';
 
 import { applyMove, clearQueue, removeSelection } from './edit-actions';
 import { playMedia, playRow, startMix } from './play-actions';
@@ -56,6 +57,14 @@ export interface QueueDependencies {
   notices: Notices;
 }
 
+/** `restartCount` misses a player whose revision is as high as before its restart. */
+function mayHaveRestarted(current: SessionState, previous: SessionState): boolean {
+  const isStoppedInNewSession =
+    current.libraryRevision !== previous.libraryRevision &&
+    current.nowPlaying?.playState === 'stopped';
+  return isStoppedInNewSession || current.restartCount !== previous.restartCount;
+}
+
 export function createQueue({ device, session, notices }: QueueDependencies): Queue {
   const store = createStore(() => INITIAL_QUEUE_STATE);
   const tasks = new QueueTasks(session, store);
@@ -64,11 +73,11 @@ export function createQueue({ device, session, notices }: QueueDependencies): Qu
   const playedTracks = createPlayedTracks(session);
   const unsubscribeFromSession = session.store.subscribe((current, previous) => {
     if (current.serverId !== previous.serverId) resetQueue();
-    // A restarted player is stopped, and may have given the recorded item ids to other tracks.
-    const mayHaveRestarted =
-      current.libraryRevision !== previous.libraryRevision &&
-      current.nowPlaying?.playState === 'stopped';
-    if (mayHaveRestarted) undoStack.clearSteps();
+    // A restarted player may have given the recorded item ids to other tracks.
+    if (mayHaveRestarted(current, previous)) {
+      undoStack.clearSteps();
+      store.setState({ lastStation: null });
+    }
   });
   const refresher = createQueueRefresher({ lifecycle: device.lifecycle, session, store, tasks });
   const context = { session, notices, store, tasks, refresher, undoStack, playbackStarts };

@@ -2,6 +2,7 @@ import differenceBy from 'lodash/differenceBy';
 
 import { i18n } from '@/i18n/i18n';
 import { describeError } from '@/notices/describe-error';
+import type { Notice } from '@/notices/notices';
 import { hasErrorCode } from '@/player/player-error';
 
 import type { QueueAccess } from './queue-access';
@@ -41,6 +42,16 @@ async function undoReplacement(access: QueueAccess, step: ReplacementStep, canPl
   return describeRestore(access, snapshot.rows, snapshot.isComplete);
 }
 
+/** Withdraws `notice` once `step` can no longer be undone. */
+function showStepNotice({ notices, undoStack }: QueueContext, step: UndoStep, notice: Notice) {
+  notices.showNotice(notice);
+  const unsubscribe = undoStack.store.subscribe(() => {
+    if (undoStack.hasStep(step)) return;
+    unsubscribe();
+    notices.dismissNotice(notice);
+  });
+}
+
 export async function undoStep(context: QueueContext, step: UndoStep): Promise<void> {
   const { session, notices, tasks, undoStack } = context;
   const canPlayNext = session.store.getState().capabilities?.queue.canPlayNext ?? false;
@@ -62,17 +73,15 @@ export async function undoStep(context: QueueContext, step: UndoStep): Promise<v
   } catch (error) {
     if (hasErrorCode(error, 'cancelled')) return;
     const action = { label: i18n.t('common.retry'), onPress: () => undoStep(context, step) };
-    notices.showNotice({ message: describeError(error), action });
+    showStepNotice(context, step, { message: describeError(error), action });
   }
 }
 
 /** Shows `message`, with Undo while `step` can be undone. */
 export function showUndoNotice(context: QueueContext, message: string, step?: UndoStep): void {
-  const action =
-    step && context.undoStack.hasStep(step)
-      ? { label: i18n.t('common.undo'), onPress: () => undoStep(context, step) }
-      : undefined;
-  context.notices.showNotice({ message, action });
+  if (!step || !context.undoStack.hasStep(step)) return context.notices.showNotice({ message });
+  const action = { label: i18n.t('common.undo'), onPress: () => undoStep(context, step) };
+  showStepNotice(context, step, { message, action });
 }
 
 export function showUndoError(context: QueueContext, error: unknown, step?: UndoStep): void {

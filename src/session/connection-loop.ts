@@ -59,7 +59,7 @@ export function createConnectionLoop(options: ConnectionLoopOptions): Connection
       connectedMonitor = undefined;
       gate.close();
     });
-    publisher.publishConnected(capabilities, status.nowPlaying);
+    publisher.publishConnected(capabilities, status);
     // `status` predates the wait.
     if (delayMs > 0) void monitor.testLink();
   }

@@ -1,5 +1,5 @@
 import { sleep } from '@/async/sleep';
-import type { NowPlaying, PlayerStatus } from '@/player/now-playing';
+import type { PlayerStatus } from '@/player/now-playing';
 import type { PlayerClient } from '@/player/player-client';
 import { hasErrorCode, PlayerError } from '@/player/player-error';
 
@@ -17,7 +17,7 @@ export interface LinkMonitorOptions {
   client: PlayerClient;
   initialRevision: number;
   /** `isRepeat` marks a poll that returned without a new revision. */
-  onStatus(nowPlaying: NowPlaying, isRepeat: boolean): void;
+  onStatus(status: PlayerStatus, isRepeat: boolean): void;
   onLibraryChange(): void;
 }
 
@@ -62,7 +62,7 @@ export function createLinkMonitor(options: LinkMonitorOptions): LinkMonitor {
     const mayBeStale = latestStatus !== statusAtRequest && status.revision < latestStatus.revision;
     if (mayBeStale) return fetchStatus();
     latestStatus = status;
-    onStatus(status.nowPlaying, status.revision === pollRevision);
+    onStatus(status, status.revision === pollRevision);
   }
 
   async function pollStatus() {

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { subscribeToAbort } from '@/async/abort';
 import type { Capabilities } from '@/player/capabilities';
-import { getElapsedMs, type NowPlaying } from '@/player/now-playing';
+import { getElapsedMs, type PlayerStatus } from '@/player/now-playing';
 
 import { type Demand, needsPolling } from './session-demand';
 import type { SessionProblem } from './session-problem';
@@ -18,8 +18,8 @@ export interface SessionPublisher {
   publishPhase(phase: ConnectionPhase, problem?: SessionProblem | null): void;
   /** Raises the library revision for the next `publishConnected`. */
   recordLogin(): void;
-  publishConnected(capabilities: Capabilities, nowPlaying: NowPlaying): void;
-  publishStatus(nowPlaying: NowPlaying, isRepeat: boolean): void;
+  publishConnected(capabilities: Capabilities, status: PlayerStatus): void;
+  publishStatus(status: PlayerStatus, isRepeat: boolean): void;
   publishLibraryChange(): void;
 }
 
@@ -45,7 +45,8 @@ function freezePosition({ nowPlaying, receivedAtMs }: SessionState): Partial<Ses
 
 export function createSessionPublisher(options: SessionPublisherOptions): SessionPublisher {
   const { serverId, store, demand, snapshots, signal } = options;
-  let { statusCount, libraryRevision } = store.getState();
+  let { statusCount, libraryRevision, restartCount } = store.getState();
+  let statusRevision = 0;
   let capabilities: Capabilities | null = null;
   let currentPhase: ConnectionPhase = 'idle';
 
@@ -66,12 +67,19 @@ export function createSessionPublisher(options: SessionPublisherOptions): Sessio
       : { ...description, state: 'suspended' };
   }
 
-  function recordStatus(nowPlaying: NowPlaying): Partial<SessionState> {
+  function recordStatus({ nowPlaying, revision }: PlayerStatus): Partial<SessionState> {
+    if (revision < statusRevision) restartCount += 1;
+    statusRevision = revision;
+
     const receivedAtMs = Date.now();
     if (capabilities && !signal.aborted) {
       snapshots.setSnapshot(serverId, { capabilities, nowPlaying, receivedAtMs });
     }
-    return { nowPlaying: reuseIfEqual(store.getState().nowPlaying, nowPlaying), receivedAtMs };
+    return {
+      nowPlaying: reuseIfEqual(store.getState().nowPlaying, nowPlaying),
+      receivedAtMs,
+      restartCount,
+    };
   }
 
   const unsubscribeFromDemand = demand.subscribe((current, previous) => {
@@ -93,15 +101,15 @@ export function createSessionPublisher(options: SessionPublisherOptions): Sessio
     recordLogin() {
       libraryRevision += 1;
     },
-    publishConnected(newCapabilities, nowPlaying) {
+    publishConnected(newCapabilities, status) {
       currentPhase = 'connected';
       statusCount += 1;
       capabilities = reuseIfEqual(store.getState().capabilities, newCapabilities);
-      publishState({ ...describeConnection(null), ...recordStatus(nowPlaying), capabilities });
+      publishState({ ...describeConnection(null), ...recordStatus(status), capabilities });
     },
-    publishStatus(nowPlaying, isRepeat) {
+    publishStatus(status, isRepeat) {
       if (!isRepeat) statusCount += 1;
-      publishState({ ...recordStatus(nowPlaying), statusCount });
+      publishState({ ...recordStatus(status), statusCount });
     },
     publishLibraryChange() {
       libraryRevision += 1;

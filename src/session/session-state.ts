@@ -25,6 +25,8 @@ export interface SessionState {
   statusCount: number;
   /** Rises when the library changes and after each login, since ids may differ by session. */
   libraryRevision: number;
+  /** Rises when the status revision falls, as it does when the player restarts. */
+  restartCount: number;
 }
 
 export type ConnectionPhase = 'idle' | 'attempting' | 'waiting' | 'connected';

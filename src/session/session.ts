@@ -55,6 +55,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     ...DISCONNECTED_STATE,
     statusCount: 0,
     libraryRevision: 0,
+    restartCount: 0,
   }));
   const demand = createStore<Demand>(() => ({
     isForeground: device.lifecycle.isForeground(),

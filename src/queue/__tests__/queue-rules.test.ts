@@ -124,18 +124,22 @@ describe('createSnapshot', () => {
   const contents = createContents('XABC');
 
   test('drops the rows that were played since the read', () => {
-    const snapshot = createSnapshot(contents, { ...contents.nowPlaying, itemId: 'B' });
-    expect([snapshot.track.itemId, joinIds(snapshot.rows)]).toEqual(['B', 'C']);
+    const snapshot = createSnapshot(contents, { ...contents.nowPlaying, itemId: 'B' }, null);
+    expect([snapshot.target.items[0].id, joinIds(snapshot.rows)]).toEqual(['B', 'C']);
   });
 
   test('is incomplete when the rows belong to an earlier queue', () => {
-    const snapshot = createSnapshot(contents, { ...contents.nowPlaying, itemId: 'Z' });
+    const snapshot = createSnapshot(contents, { ...contents.nowPlaying, itemId: 'Z' }, null);
     expect(snapshot).toMatchObject({ rows: [], isComplete: false });
   });
 
   test('loads the first row of a stopped player without playing it', () => {
     const nowPlaying = { itemId: null, libraryId: null, playState: 'stopped' };
-    const snapshot = createSnapshot({ ...contents, nowPlaying }, nowPlaying);
-    expect(snapshot).toMatchObject({ track: { itemId: 'A' }, isPlaying: false, isComplete: true });
+    const snapshot = createSnapshot({ ...contents, nowPlaying }, nowPlaying, null);
+    expect(snapshot).toMatchObject({
+      target: { items: [{ id: 'A' }] },
+      isPlaying: false,
+      isComplete: true,
+    });
   });
 });

@@ -1,3 +1,4 @@
+import { createDemoLibrary } from '@dev/fake-player/library/demo/demo-library';
 import { waitForPromise, waitUntil } from '@dev/testing/wait-until';
 
 import { startQueueApp, UP_NEXT_PROFILES } from './start-queue-app';
@@ -176,6 +177,55 @@ test('discards the steps when the player restarts', async () => {
   await waitForPromise(app.player.restart());
   await waitUntil(() => expect(app.queue.undoStore.getState().steps).toEqual([]));
 });
+
+test('discards the steps when a restarted player is playing again by the reconnect', async () => {
+  const app = await startQueueApp('itunes12', 'ABC');
+  await waitForPromise(app.playTitles('X'));
+  app.device.network.setType('none');
+  await waitForPromise(app.player.restart());
+  app.player.playTracks(['Y']);
+  app.device.network.setType('wifi');
+  await app.waitForSession({ state: 'connected' });
+  await app.flushRequests();
+  expect(app.queue.undoStore.getState().steps).toEqual([]);
+});
+
+test('restores the queue after a reconnect with a new session', async () => {
+  const app = await startQueueApp('itunes12', 'ABC');
+  await waitForPromise(app.playTitles('X'));
+  app.device.network.setType('none');
+  app.player.faults.expireSessions();
+  await app.flushRequests();
+  app.device.network.setType('wifi');
+  await app.pressNoticeAction();
+  expect(app.getPlayerQueue()).toBe('A|BC');
+});
+
+test('withdraws its offer when the user switches servers', async () => {
+  const app = await startQueueApp('itunes12', 'ABC');
+  await waitForPromise(app.playTitles('X'));
+  const second = await app.addPairedPlayer();
+  app.services.session.connect(second.serverId);
+  expect(app.getNotice()).toBeNull();
+});
+
+test.each(UP_NEXT_PROFILES)(
+  'returns to a station that this phone started on %s',
+  async (profile) => {
+    const app = await startQueueApp(profile, '', { library: createDemoLibrary() });
+    const title = 'Blue Hour FM';
+    const item = { ...app.getItemRef(title), type: 'item', kind: 'station', title };
+    const [firstSong, secondSong] = app.player.getTracks();
+    await waitForPromise(app.queue.playMedia({ target: { type: 'item', item }, mode: 'play' }));
+    await waitForPromise(app.playTitles([firstSong.title], 'append'));
+    await app.flushRequests();
+    const originalQueue = app.getPlayerQueue();
+
+    await waitForPromise(app.playTitles([secondSong.title]));
+    await app.pressNoticeAction();
+    expect(app.getPlayerQueue()).toBe(originalQueue);
+  },
+);
 
 test('sends nothing to another server', async () => {
   const app = await startQueueApp('itunes12', 'ABC');

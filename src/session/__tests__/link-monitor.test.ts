@@ -9,7 +9,7 @@ function setUpMonitor() {
   const monitor = createLinkMonitor({
     client: { getStatus: () => new Promise((resolve) => resolvers.push(resolve)) },
     initialRevision: 5,
-    onStatus: ({ title }) => shownTitles.push(title),
+    onStatus: ({ nowPlaying }) => shownTitles.push(nowPlaying.title),
   });
 
   async function answerRequest(index, revision, title) {
