@@ -92,9 +92,11 @@ it('keeps two covers in flight, and sends a command past them', async () => {
 });
 
 it('sends no eleventh login within a minute', async () => {
-  const { player, serverId, services, waitForProblem, waitForSession } = await startTestApp();
+  const { player, serverId, services, waitForProblem, waitForSession, addPairedPlayer } =
+    await startTestApp();
+  const other = await addPairedPlayer();
   function reconnectSession() {
-    services.session.disconnect();
+    services.session.connect(other.serverId);
     services.session.connect(serverId);
   }
   for (let loginCount = 1; loginCount < 10; loginCount += 1) {

@@ -31,7 +31,7 @@ export interface Advertisement {
 export type LocalNetworkPermission = 'granted' | 'denied' | 'unknown';
 
 export interface Discovery {
-  /** May show the system's permission prompt. */
+  /** May show the system's permission prompt. Never rejects. */
   checkPermission(): Promise<LocalNetworkPermission>;
   /** Several browses may run at once. `type` is as in `AdvertisementOptions`. */
   browse(type: string, listener: BrowseListener): Unsubscribe;

@@ -88,7 +88,7 @@ export function createDiagnostics(dependencies: DiagnosticsDependencies): Diagno
   }
 
   const checks: { [Id in CheckId]: (signal: AbortSignal) => Promise<Findings[Id]> } = {
-    permission: () => device.discovery.checkPermission().catch(() => 'unknown' as const),
+    permission: () => device.discovery.checkPermission(),
     network: async () => device.network.getType(),
     discovery: checkDiscovery,
     reachability: checkReachability,

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 
 import type { CallPause } from './call-pause';
 import type { AndroidGlanceContext } from './glance-dependencies';
@@ -31,13 +31,12 @@ export function startAudioFocusControl(
     if (!mayHoldFocus()) android.mediaSession.abandonAudioFocus().catch(notices.showError);
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     playback.subscribeToCommands((command) => {
       if (command === 'play') void requestFocus();
     }),
     queue.subscribeToStarts(requestFocus),
     settings.store.subscribe(abandonUnneededFocus),
     presence.subscribe(abandonUnneededFocus),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

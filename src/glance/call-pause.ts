@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CallState } from '@/device/glance/phone-calls';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 import { getTrackKey, type NowPlaying } from '@/player/now-playing';
 
 import type { AndroidGlanceContext } from './glance-dependencies';
@@ -71,7 +71,7 @@ export function createCallPause(context: AndroidGlanceContext): CallPause {
     setPausedStatus(null);
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     settings.store.subscribe(({ pauseOnCall }) => {
       if (pauseOnCall) {
         unsubscribeFromCalls ??= android.phoneCalls.subscribe(handleCallState);
@@ -90,12 +90,12 @@ export function createCallPause(context: AndroidGlanceContext): CallPause {
     playback.subscribeToCommands((command) => {
       if (command === 'pause') setPausedStatus(null);
     }),
-  ];
+  ]);
 
   return {
     store,
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       unsubscribeFromCalls?.();
     },
   };

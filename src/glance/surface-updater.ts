@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 
+import { combineSubscriptions } from '@/device/unsubscribe';
 import { i18n } from '@/i18n/i18n';
 import { hasLoadedTrack } from '@/playback/playback-rules';
 
@@ -110,7 +111,9 @@ export function createSurfaceUpdater(
 
   const subjects = [settings, servers, playback, speakers, sleepCountdown, permissions, callPause];
   const sources = [presence, context.device.lifecycle, ...subjects.map(({ store }) => store)];
-  const subscriptions = sources.map((source) => source.subscribe(updateSurfaces));
+  const unsubscribe = combineSubscriptions(
+    sources.map((source) => source.subscribe(updateSurfaces)),
+  );
   i18n.on('languageChanged', updateSurfaces);
   void updateSurfaces();
 
@@ -128,7 +131,7 @@ export function createSurfaceUpdater(
     },
     dispose() {
       isDisposed = true;
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       i18n.off('languageChanged', updateSurfaces);
       artwork.setTrack(null);
       service.dispose();

@@ -1,5 +1,5 @@
 import type { VolumeDirection } from '@/device/glance/volume-keys';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 
 import type { GlanceContext } from './glance-dependencies';
 
@@ -30,9 +30,11 @@ export function startVolumeKeyControl(context: GlanceContext, onStep: () => void
   }
 
   const sources = [device.lifecycle, presence, settings.store, session.store];
-  const subscriptions = sources.map((source) => source.subscribe(updateCapture));
+  const unsubscribe = combineSubscriptions(
+    sources.map((source) => source.subscribe(updateCapture)),
+  );
   return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    unsubscribe();
     releaseKeys?.();
   };
 }

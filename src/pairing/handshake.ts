@@ -13,7 +13,7 @@ import { type PairingRequestHandler, startPairingListener } from './pairing-list
 import { createPairingSecrets } from './pairing-secrets';
 
 export const PAIRING_TIMEOUT_MS = 120_000;
-export const MAX_WRONG_CODES = 5;
+const MAX_WRONG_CODES = 5;
 
 export interface PairingPrompt {
   /** The four digits that the user types on the computer. */
@@ -92,7 +92,7 @@ export async function runHandshake(options: HandshakeOptions): Promise<Handshake
   };
 
   async function waitForPlayer() {
-    const permission = await device.discovery.checkPermission().catch(() => 'unknown');
+    const permission = await device.discovery.checkPermission();
     if (permission === 'denied') failHandshake('permissionDenied');
     if (end.signal.aborted) return;
 

@@ -17,7 +17,7 @@ import type { CommandContext } from './run-command';
 import { createStatusProperties } from './status-properties';
 import { createTrackSkipper, type SkipDirection } from './track-skipper';
 
-export type TransportCommand = 'play' | 'pause' | 'seek' | SkipDirection;
+type PlaybackCommand = 'play' | 'pause' | 'seek' | SkipDirection;
 
 /** The player's status with the pending commands applied to it. */
 export interface PlaybackState extends TimedStatus {
@@ -48,13 +48,13 @@ export interface Playback {
   setRepeat(mode: RepeatMode): Promise<boolean>;
   setVisualizer(isEnabled: boolean): Promise<boolean>;
   /** Calls `listener` synchronously for each transport command given on this phone. */
-  subscribeToCommands(listener: (command: TransportCommand) => void): Unsubscribe;
+  subscribeToCommands(listener: (command: PlaybackCommand) => void): Unsubscribe;
   dispose(): void;
 }
 
 export function createPlayback(context: CommandContext): Playback {
   const { session } = context;
-  const commands = createEmitter<TransportCommand>();
+  const commands = createEmitter<PlaybackCommand>();
   const rating = createRating(context);
   const skipper = createTrackSkipper(context, publishState);
   const properties = createStatusProperties(context, publishState);

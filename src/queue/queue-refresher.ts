@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 
 import type { Lifecycle } from '@/device/lifecycle';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 import { hasErrorCode } from '@/player/player-error';
 import type { Session } from '@/session/session';
 
@@ -74,7 +74,7 @@ export function createQueueRefresher(dependencies: QueueRefresherDependencies): 
     scheduleRead();
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     lifecycle.subscribe(scheduleRead),
     session.store.subscribe((current, previous) => {
       if (current.serverId !== previous.serverId) endRead();
@@ -87,7 +87,7 @@ export function createQueueRefresher(dependencies: QueueRefresherDependencies): 
       endRead();
       invalidateContents();
     }),
-  ];
+  ]);
 
   return {
     invalidateContents,
@@ -99,7 +99,7 @@ export function createQueueRefresher(dependencies: QueueRefresherDependencies): 
     },
     areContentsFresh: () => !isStale && !activeRead && store.getState().error === null,
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       startDebouncedRead.cancel();
       endRead();
     },

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { PLAYER_PRODUCTS, SERVER_KINDS } from '@/player/server-info';
+import { collapseSpaces } from '@/text/fold-text';
 
 export const MAX_SAVED_SERVERS = 10;
 
@@ -68,7 +69,7 @@ export function createSavedServer(
 }
 
 export function applyCustomName(server: SavedServer, typedName: string): SavedServer {
-  return { ...server, name: typedName.replace(/\s+/g, ' ').trim() || server.defaultName };
+  return { ...server, name: collapseSpaces(typedName) || server.defaultName };
 }
 
 export function applyDefaultName(server: SavedServer, defaultName: string): SavedServer {

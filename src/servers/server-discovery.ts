@@ -7,7 +7,7 @@ import { sleep } from '@/async/sleep';
 import { PLAYER_SERVICE_TYPE } from '@/dacp/pairing-protocol';
 import type { Device } from '@/device/device';
 import type { LocalNetworkPermission } from '@/device/discovery';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 
 import { type DiscoveredServer, toDiscoveredServer } from './discovered-server';
 import { toServerId } from './saved-server';
@@ -44,7 +44,7 @@ export function createServerDiscovery({
   }));
   let referenceCount = 0;
   let browse = new AbortController();
-  let subscriptions: Unsubscribe[] = [];
+  let unsubscribe: Unsubscribe | undefined;
 
   function filterServers(predicate: (server: DiscoveredServer) => boolean) {
     return store.getState().discoveredServers.filter(predicate);
@@ -52,7 +52,7 @@ export function createServerDiscovery({
 
   async function runBrowse(signal: AbortSignal) {
     store.setState({ scanStatus: 'scanning' });
-    const permission = await discovery.checkPermission().catch(() => 'unknown' as const);
+    const permission = await discovery.checkPermission();
     if (signal.aborted) return;
     if (permission === 'denied') {
       return store.setState({ permission, scanStatus: 'failed', discoveredServers: [] });
@@ -92,15 +92,15 @@ export function createServerDiscovery({
   function startBrowsing() {
     // A browse does not follow the phone to another network, and the user may come back from the
     // system settings with the permission changed.
-    subscriptions = [
+    unsubscribe = combineSubscriptions([
       network.subscribe(rescan),
       lifecycle.subscribe((isForeground) => isForeground && rescan()),
-    ];
+    ]);
     rescan();
   }
 
   function stopBrowsing() {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    unsubscribe?.();
     browse.abort();
     store.setState({ scanStatus: 'idle', discoveredServers: [] });
   }

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { rejectOnAbort } from '@/async/abort';
 import type { Device } from '@/device/device';
 import type { NetworkType } from '@/device/network';
+import { combineSubscriptions } from '@/device/unsubscribe';
 import { PlayerError } from '@/player/player-error';
 import type { ClientFactory } from '@/servers/probe-address';
 import type { Servers } from '@/servers/servers';
@@ -16,6 +17,7 @@ import { createNotConnectedError, createOperationGate } from './operation-gate';
 import type { LoginLimiter } from './rate-limits';
 import { createRetryScheduler } from './retry-scheduler';
 import { type Demand, needsLink } from './session-demand';
+import { createServerDeselectedError } from './session-errors';
 import { classifyError, isOffHomeNetwork, isPairingProblem } from './session-problem';
 import { createSessionPublisher } from './session-publisher';
 import type { SessionState } from './session-state';
@@ -43,10 +45,6 @@ export interface Connection {
   retry(): void;
   answerIdentityQuestion(isOwnPlayer: boolean): void;
   close(): void;
-}
-
-function createLeftError() {
-  return new PlayerError('cancelled', 'The user has left this server');
 }
 
 export function createConnection(options: ConnectionOptions): Connection {
@@ -131,20 +129,24 @@ export function createConnection(options: ConnectionOptions): Connection {
     return gate.waitForLink();
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     device.network.subscribe(handleNetworkChange),
     device.lifecycle.subscribe((isForeground) => isForeground && retry()),
     discovery.store.subscribe(handleDiscoveryChange),
-  ];
+  ]);
 
   return {
     start: () => void loop.run(lifetime.signal),
     retry,
     async runOperation(operation) {
       const monitor = await waitForLink();
-      if (lifetime.signal.aborted) throw createLeftError();
+      if (lifetime.signal.aborted) throw createServerDeselectedError();
       try {
-        return await rejectOnAbort(operation(monitor), lifetime.signal, createLeftError);
+        return await rejectOnAbort(
+          operation(monitor),
+          lifetime.signal,
+          createServerDeselectedError,
+        );
       } catch (error) {
         monitor.reportError(error);
         throw error;
@@ -159,10 +161,10 @@ export function createConnection(options: ConnectionOptions): Connection {
     },
     close() {
       lifetime.abort();
-      loop.getMonitor()?.failLink(createLeftError());
+      loop.getMonitor()?.failLink(createServerDeselectedError());
       connector.close();
-      gate.rejectWaiters(createLeftError());
-      for (const unsubscribe of subscriptions) unsubscribe();
+      gate.rejectWaiters(createServerDeselectedError());
+      unsubscribe();
     },
   };
 }

@@ -4,7 +4,6 @@ import { subscribeToAbort } from '@/async/abort';
 import type { SocketAddress, Sockets } from '@/device/sockets';
 import type { Capabilities } from '@/player/capabilities';
 import type { PlayerStatus } from '@/player/now-playing';
-import { PlayerError } from '@/player/player-error';
 import type { ClientFactory } from '@/servers/probe-address';
 import {
   applyDiscovery,
@@ -17,6 +16,7 @@ import type { Servers } from '@/servers/servers';
 import { createLink, type Link } from './link';
 import type { LoginGuard } from './login-guard';
 import { raceLinks } from './race-links';
+import { createMissingGuidError } from './session-errors';
 import { isTransportError } from './session-problem';
 
 /** After a longer gap the lists that the client has cached are too old to keep. */
@@ -79,7 +79,7 @@ export function createLinkConnector(options: LinkConnectorOptions): LinkConnecto
   return {
     async openLink(signal) {
       if (!servers.getPairingGuid(serverId)) {
-        throw new PlayerError('pairingRevoked', 'The server has no pairing GUID');
+        throw createMissingGuidError();
       }
       const subscribeToAddresses = discovery.store.subscribe;
       const { link, login } = await raceLinks({

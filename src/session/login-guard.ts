@@ -4,6 +4,7 @@ import { isSamePlayer, matchesFingerprint, type Responder } from '@/servers/serv
 import type { Servers } from '@/servers/servers';
 
 import type { LoginLimiter } from './rate-limits';
+import { createMissingGuidError } from './session-errors';
 import { UnidentifiedPlayerError } from './session-problem';
 
 /** Decides who is sent one server's pairing GUID, and when a refusal deletes it. */
@@ -44,7 +45,7 @@ export function createLoginGuard(
     authorizeLogin(responder) {
       checkIdentity(responder);
       const pairingGuid = servers.getPairingGuid(serverId);
-      if (!pairingGuid) throw new PlayerError('pairingRevoked', 'The server has no pairing GUID');
+      if (!pairingGuid) throw createMissingGuidError();
       if (!limiter.tryAcquireLogin(serverId)) {
         throw new PlayerError('loginRateLimited', 'The limit of logins per minute is reached');
       }

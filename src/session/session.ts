@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 import type { PlayerClient } from '@/player/player-client';
 import type { ClientFactory } from '@/servers/probe-address';
 import type { Servers } from '@/servers/servers';
@@ -22,7 +22,6 @@ export interface Session {
   restoreSession(): Promise<void>;
   /** Leaves the current server for a saved one, which the next launch selects too. */
   connect(serverId: string): void;
-  disconnect(): void;
   /** Tests the link, or makes an attempt now and restarts the backoff. */
   retry(): void;
   /** Answers the `identityQuestion` problem. Only a yes lets the GUID go to that player. */
@@ -105,17 +104,16 @@ export function createSession(dependencies: SessionDependencies): Session {
     }
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     device.lifecycle.subscribe((isForeground) => demand.setState({ isForeground })),
     servers.subscribeToForget((serverId) => {
       if (store.getState().serverId === serverId) disconnect();
     }),
-  ];
+  ]);
 
   return {
     store,
     connect,
-    disconnect,
     retry: () => connection?.retry(),
     answerIdentityQuestion: (isOwnPlayer) => connection?.answerIdentityQuestion(isOwnPlayer),
     runOperation: (operation) => runOnLink(({ client }) => operation(client)),
@@ -129,7 +127,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     dispose() {
       isDisposed = true;
       closeConnection();
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
     },
   };
 }

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import throttle from 'lodash/throttle';
 import unionBy from 'lodash/unionBy';
 
-import { PlayerError } from '@/player/player-error';
 import type { Session } from '@/session/session';
+import { createServerDeselectedError } from '@/session/session-errors';
 import { foldText } from '@/text/fold-text';
 
 import { findSpeaker, type Mix } from './mix';
@@ -50,7 +50,7 @@ export function createServerMixer(options: ServerMixerOptions) {
     async runOperation(operation) {
       // Nothing is sent before the caps are loaded.
       await records.ready;
-      if (isDisposed) throw new PlayerError('cancelled', 'The user has left this server');
+      if (isDisposed) throw createServerDeselectedError();
       return session.runOperation(operation);
     },
     setMix(newMix) {

@@ -13,7 +13,9 @@ export function createSpeakerClient(requester: Requester): SpeakerClient {
     const reply = await requester.readControl('getproperty?properties=dmcp.volume', 'cmgt');
     // OwnTone sends -1 while no speaker is selected.
     const volume = clampVolume(reply.getSignedNumber('cmvo'));
-return requester.profile.control.roundsVolumeUp ? invertRoundingUp(volume, lastSetVolume) : volume;
+    return requester.profile.control.roundsVolumeUp
+      ? invertRoundingUp(volume, lastSetVolume)
+      : volume;
   }
 
   async function setMasterVolume(volume: number) {
@@ -30,7 +32,11 @@ return requester.profile.control.roundsVolumeUp ? invertRoundingUp(volume, lastS
         requester.readControl('getspeakers', 'casp'),
         getMasterVolume(),
       ]);
-      return { masterVolume, speakers: readSpeakers(reply, masterVolume, requester.profile), hasAbsoluteLevels: requester.profile.control.storesAbsoluteVolumes };
+      return {
+        masterVolume,
+        speakers: readSpeakers(reply, masterVolume, requester.profile),
+        hasAbsoluteLevels: requester.profile.control.storesAbsoluteVolumes,
+      };
     },
 
     async setActiveSpeakers(speakerIds) {

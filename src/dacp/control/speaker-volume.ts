@@ -35,7 +35,11 @@ export function invertRoundingUp(reported: number, lastSetVolume: number | undef
   const candidates = [reported, reported - 1].filter(
     (volume) => Math.ceil(Math.fround(volume / 100) * 100) === reported,
   );
-  return candidates.find((volume) => volume === lastSetVolume || volume % 5 === 0) ?? candidates[0] ?? reported;
+  return (
+    candidates.find((volume) => volume === lastSetVolume || volume % 5 === 0) ??
+    candidates[0] ??
+    reported
+  );
 }
 
 export function readSpeakers(

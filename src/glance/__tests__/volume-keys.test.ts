@@ -30,7 +30,7 @@ test.each([
   ['the setting is off', ({ services }) => services.settings.setSetting('volumeKeys', false)],
   ['the app is in the background', ({ device }) => device.lifecycle.setForeground(false)],
   ['the phone is offline', ({ device }) => device.network.setType('none')],
-  ['no player is selected', ({ services }) => services.session.disconnect()],
+  ['the player is forgotten', ({ services, serverId }) => services.servers.forgetServer(serverId)],
 ])('the phone gets its keys back when %s', async (_, changeCondition) => {
   const app = await startGlanceApp();
   expect(app.getPhone().isCapturingVolumeKeys).toBe(true);
