@@ -9,6 +9,8 @@ const moduleNameMapper = {
 
 module.exports = {
   testTimeout: 30_000,
+  // A worker's heap grows with each file, since V8 is slow to collect a finished file's modules.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       // Everything below the screens, on real sockets.
@@ -17,7 +19,10 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/dev'],
       testMatch: ['**/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
-      setupFiles: ['<rootDir>/dev/testing/install-phone-globals.ts'],
+      setupFiles: [
+        '<rootDir>/dev/testing/install-phone-globals.ts',
+        '<rootDir>/dev/testing/seed-math-random.ts',
+      ],
       moduleNameMapper,
       transform: {
         '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', engine: 'hermes' } }],

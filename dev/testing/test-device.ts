@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import random from 'lodash/random';
 
 import type { Device } from '@/device/device';
 import type { ImageCache } from '@/device/image-cache';
@@ -72,7 +72,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
       osVersion,
       deviceName: 'Test phone',
       getLanguageTags: () => ['en-US'],
-      getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+      getRandomBytes: (byteCount) => Uint8Array.from({ length: byteCount }, () => random(255)),
       setColorScheme: jest.fn(),
       shareText: jest.fn(async () => {}),
       openAppSettings: jest.fn(async () => {}),
