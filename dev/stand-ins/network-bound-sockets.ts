@@ -17,9 +17,12 @@ export function bindSocketsToNetwork(sockets: Sockets, network: Network): Socket
     async connect(address, timeoutMs) {
       if (!hasLocalRoute(network)) throw new ConnectError('unreachable');
       const connection = await sockets.connect(address, timeoutMs);
+      if (!hasLocalRoute(network)) {
+        connection.close();
+        throw new ConnectError('unreachable');
+      }
       openConnections.add(connection);
       connection.onClose(() => openConnections.delete(connection));
-      if (!hasLocalRoute(network)) connection.close();
       return connection;
     },
   };
