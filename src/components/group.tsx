@@ -5,6 +5,9 @@ import { useTheme } from '@/theme/theme-provider';
 
 import { SectionLabel } from './section-label';
 
+/** Where an item's text starts, after its icon. */
+export const GROUP_TEXT_INSET = 64;
+
 /** One tonal container with a divider between its direct children. */
 export function Group({ title, children }: { title?: string; children: ReactNode }) {
   const { containerStyle } = useTheme();
@@ -27,5 +30,5 @@ export function Group({ title, children }: { title?: string; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  divider: { height: StyleSheet.hairlineWidth, marginLeft: 64 },
+  divider: { height: StyleSheet.hairlineWidth, marginLeft: GROUP_TEXT_INSET },
 });

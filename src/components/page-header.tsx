@@ -9,6 +9,8 @@ import { ThemedText } from './themed-text';
 
 export interface PageHeaderProps {
   title: string;
+  /** An empty string reserves its line, so that the title stays put when the text arrives. */
+  caption?: string;
   /** `menu` on a top-level screen, `back` on a pushed one. */
   navigation: NavigationButtonProps['type'];
   /** Icon buttons. */
@@ -16,20 +18,26 @@ export interface PageHeaderProps {
 }
 
 /** It pads itself by the top inset. */
-export function PageHeader({ title, navigation, actions }: PageHeaderProps) {
+export function PageHeader({ title, caption, navigation, actions }: PageHeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <NavigationButton type={navigation} />
-      <ThemedText
-        role="heading"
-        variant={navigation === 'menu' ? 'pageTitle' : 'headline'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.title}
-      >
-        {title}
-      </ThemedText>
+      <View style={styles.texts}>
+        <ThemedText
+          role="heading"
+          variant={navigation === 'menu' ? 'pageTitle' : 'headline'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {title}
+        </ThemedText>
+        {caption !== undefined && (
+          <ThemedText variant="caption" color="onSurfaceVariant">
+            {caption || ' '}
+          </ThemedText>
+        )}
+      </View>
       {actions}
     </View>
   );
@@ -42,5 +50,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE + 2 * SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  title: { flex: 1, marginHorizontal: SPACING.sm },
+  texts: { flex: 1, marginHorizontal: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '@/theme/theme-provider';
 import { CORNERS, DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
+import { getAdjustableProps } from './adjustable-props';
 import { getSteppedValue, getTapValue, type SliderRange } from './slider-math';
 import { ThemedText } from './themed-text';
 import { useLayoutSize } from './use-layout-size';
@@ -14,17 +15,7 @@ import { useSliderGesture } from './use-slider-gesture';
 const TRACK_HEIGHT = 4;
 const THUMB_SIZE = 16;
 const BUBBLE_SLOT_WIDTH = 120;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** By accessibility action and by keyboard key. */
-const STEP_DIRECTIONS: Record<string, number> = {
-  increment: 1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  decrement: -1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
+const KEY_DIRECTIONS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 interface SliderProps extends Omit<SliderRange, 'limit'> {
   label: string;
@@ -43,7 +34,7 @@ interface SliderProps extends Omit<SliderRange, 'limit'> {
 export function Slider(props: SliderProps) {
   const { label, value, max, step, mode, disabled, formatValue, onChange, onCommit } = props;
   const range = { max, step, mode, limit: props.limit ?? max };
-  const { colors } = useTheme();
+  const { colors, trackColor } = useTheme();
   const [{ width: trackWidth }, onLayout] = useLayoutSize();
   const [drag, setDrag] = useState<{ value: number | null }>({ value: null });
 
@@ -78,9 +69,8 @@ export function Slider(props: SliderProps) {
     return { transform: [{ translateX: fraction * trackWidth }] };
   });
 
-  function stepValue(actionOrKey: string) {
-    const direction = STEP_DIRECTIONS[actionOrKey];
-    if (direction && !disabled) applyValue(getSteppedValue(value, direction, range));
+  function stepValue(direction: number) {
+    if (!disabled) applyValue(getSteppedValue(value, direction, range));
   }
 
   const fillStyle = { backgroundColor: colors.primary };
@@ -89,22 +79,19 @@ export function Slider(props: SliderProps) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
+        {...getAdjustableProps(KEY_DIRECTIONS, stepValue)}
         focusable={!disabled}
-        role="slider"
         aria-label={label}
         aria-disabled={disabled}
-        aria-valuemin={0}
+
         aria-valuemax={Math.round(max)}
         aria-valuenow={Math.round(value)}
         aria-valuetext={formatValue(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={(event) => stepValue(event.nativeEvent.actionName)}
-        onKeyDown={(event) => stepValue(event.nativeEvent.key)}
+
         onLayout={onLayout}
         style={[styles.touchBand, disabled && { opacity: DISABLED_OPACITY }]}
       >
-        <View style={[styles.track, { backgroundColor: colors.outlineVariant }]}>
+        <View style={[styles.track, { backgroundColor: trackColor }]}>
           <Animated.View style={[styles.fill, fillStyle, positionStyle]} />
         </View>
         {range.limit < max && <View style={[styles.limitMark, limitStyle]} />}

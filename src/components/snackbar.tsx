@@ -8,6 +8,7 @@ import { CORNERS, PAGE_GUTTER, SPACING } from '@/theme/tokens';
 
 import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
+import { useIsForeground } from './use-visibility';
 
 const DISPLAY_MS = 4000;
 const DISPLAY_WITH_ACTION_MS = 8000;
@@ -17,14 +18,16 @@ export function Snackbar() {
   const { colors } = useTheme();
   const { store, dismissNotice } = useNotices();
   const notice = useStore(store, (state) => state.notice);
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!notice) return;
+    // Android's foreground service keeps timers running while nobody can see the notice.
+    if (!notice || !isForeground) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
     const displayMs = notice.action ? DISPLAY_WITH_ACTION_MS : DISPLAY_MS;
     const timer = setTimeout(() => dismissNotice(notice), displayMs);
     return () => clearTimeout(timer);
-  }, [notice, dismissNotice]);
+  }, [notice, isForeground, dismissNotice]);
 
   if (!notice) return null;
   const { message, action } = notice;

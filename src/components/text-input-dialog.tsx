@@ -29,7 +29,7 @@ export function TextInputDialog({
   onSubmit,
   ...dialogProps
 }: TextInputDialogProps) {
-  const { colors } = useTheme();
+  const { colors, inputColorProps } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -70,8 +70,7 @@ export function TextInputDialog({
           onChangeText={changeText}
           onSubmitEditing={submitText}
           submitBehavior="submit"
-          cursorColor={colors.primary}
-          placeholderTextColor={colors.outline}
+          {...inputColorProps}
           style={[styles.input, { color: colors.onSurface, borderColor: colors[accentColor] }]}
           {...inputProps}
         />

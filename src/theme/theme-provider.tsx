@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextInputProps, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createRequiredContext } from '@/context/create-required-context';
@@ -15,6 +15,10 @@ interface Theme {
   motionScale: number;
   /** The round tonal surface of rows, cards and groups. */
   containerStyle: ViewStyle;
+  /** The empty part of a slider or progress line. Translucent, so that it shows on any backdrop. */
+  trackColor: string;
+  /** The colours of a text field's cursor, selection and keyboard. */
+  inputColorProps: TextInputProps;
 }
 
 const [ThemeContextProvider, useTheme] = createRequiredContext<Theme>('Theme');
@@ -33,8 +37,19 @@ export function ThemeProvider({ isDark, children }: { isDark: boolean; children:
     overflow: 'hidden',
   };
 
+  const trackColor = applyOpacity(colors.onSurfaceVariant, 0.28);
+  const inputColorProps: TextInputProps = {
+    cursorColor: colors.primary,
+    selectionColor: applyOpacity(colors.primary, 0.5),
+    selectionHandleColor: colors.primary,
+    placeholderTextColor: colors.onSurfaceVariant,
+    keyboardAppearance: isDark ? 'dark' : 'light',
+  };
+
   return (
-    <ThemeContextProvider value={{ colors, isDark, motionScale, containerStyle }}>
+    <ThemeContextProvider
+      value={{ colors, isDark, motionScale, containerStyle, trackColor, inputColorProps }}
+    >
       {children}
     </ThemeContextProvider>
   );

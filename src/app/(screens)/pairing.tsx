@@ -7,6 +7,10 @@ import { PairingReason } from '@/components/pairing/pairing-reason';
 import { PairingStatus } from '@/components/pairing/pairing-status';
 import { usePairingAttempt } from '@/components/pairing/use-pairing-attempt';
 import { ScrollPage } from '@/components/scroll-page';
+import type { PairingState } from '@/pairing/pairing';
+
+/** The player has accepted the code. */
+const ACCEPTED_STATES: PairingState['type'][] = ['locating', 'limitReached', 'paired'];
 
 export default function PairingRoute() {
   const { t } = useTranslation();
@@ -18,7 +22,7 @@ export default function PairingRoute() {
       <KeepScreenOn />
       <PairingReason />
       <PairingStatus state={state} onRetry={restartPairing} />
-      <PairingInstructions address={address} />
+      {!ACCEPTED_STATES.includes(state.type) && <PairingInstructions address={address} />}
     </ScrollPage>
   );
 }

@@ -23,7 +23,7 @@ export function ConnectionBanner() {
   return (
     <View role="alert" aria-live="polite" style={styles.frame}>
       <Touchable
-        label={`${message}, ${t('connection.help.title')}`}
+        label={`${message}, ${t('connection.helpLink')}`}
         onPress={() => router.navigate('/connection-help')}
         style={[styles.banner, { backgroundColor: colors.tertiaryContainer }]}
       >

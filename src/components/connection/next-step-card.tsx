@@ -11,7 +11,7 @@ import { openPairing, openTopLevelScreen } from '@/navigation/navigate';
 import { useSelectedServer } from './use-selected-server';
 
 const STEP_ICONS: Record<NextStep | 'checking', IconName> = {
-  checking: 'pulse',
+  checking: 'help-buoy-outline',
   none: 'checkmark',
   allowLocalNetwork: 'lock-closed-outline',
   joinHomeNetwork: 'wifi',

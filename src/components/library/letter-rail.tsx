@@ -5,28 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getAdjustableProps } from '@/components/adjustable-props';
 import { playSelectionHaptic } from '@/components/haptics';
 import { ThemedText } from '@/components/themed-text';
 import { useLayoutSize } from '@/components/use-layout-size';
 import { INDEX_LETTERS } from '@/text/sort-key';
 import { useTheme } from '@/theme/theme-provider';
-import { CORNERS, SPACING } from '@/theme/tokens';
+import { CORNERS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
-export const LETTER_RAIL_WIDTH = 32;
+export const LETTER_RAIL_WIDTH = TOUCH_TARGET_SIZE;
 const LAST_INDEX = INDEX_LETTERS.length - 1;
 const MIN_LETTER_HEIGHT = 14;
 const MAX_LETTER_HEIGHT = 24;
 const BUBBLE_SIZE = 64;
 /** A drag jumps only to a letter that it rests on, so the letters that it crosses cost nothing. */
 const DRAG_JUMP_DELAY_MS = 150;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** By accessibility action and by keyboard key. */
-const LETTER_STEPS: Record<string, number> = {
-  increment: 1,
-  ArrowDown: 1,
-  decrement: -1,
-  ArrowUp: -1,
-};
+const KEY_DIRECTIONS = { ArrowDown: 1, ArrowUp: -1 };
 
 /** For a screen reader it is one adjustable control that steps through the letters. */
 export function LetterRail({ onSelect }: { onSelect(letter: string): void }) {
@@ -62,9 +56,8 @@ export function LetterRail({ onSelect }: { onSelect(letter: string): void }) {
     setIsDragging(true);
   }
 
-  function stepLetter(actionOrKey: string) {
-    const step = LETTER_STEPS[actionOrKey];
-    if (step) selectIndex(clamp(letterIndex + step, 0, LAST_INDEX));
+  function stepLetter(direction: number) {
+    selectIndex(clamp(letterIndex + direction, 0, LAST_INDEX));
   }
 
   const gesture = Gesture.Pan()
@@ -82,17 +75,13 @@ export function LetterRail({ onSelect }: { onSelect(letter: string): void }) {
     <View style={styles.column}>
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          focusable
-          role="slider"
+          {...getAdjustableProps(KEY_DIRECTIONS, stepLetter)}
           aria-label={t('library.jumpToLetter')}
-          aria-valuemin={0}
+
           aria-valuemax={LAST_INDEX}
           aria-valuenow={letterIndex}
           aria-valuetext={letter}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={(event) => stepLetter(event.nativeEvent.actionName)}
-          onKeyDown={(event) => stepLetter(event.nativeEvent.key)}
+
           onLayout={onLayout}
           style={styles.rail}
         >
@@ -146,7 +135,7 @@ const styles = StyleSheet.create({
     width: LETTER_RAIL_WIDTH,
     maxHeight: MAX_LETTER_HEIGHT * INDEX_LETTERS.length,
   },
-  track: { flex: 1, marginHorizontal: SPACING.xs, borderRadius: CORNERS.full },
+  track: { flex: 1, marginHorizontal: SPACING.md, borderRadius: CORNERS.full },
   letter: {
     position: 'absolute',
     alignSelf: 'center',
@@ -156,7 +145,7 @@ const styles = StyleSheet.create({
   },
   bubble: {
     position: 'absolute',
-    right: LETTER_RAIL_WIDTH + SPACING.lg,
+    right: LETTER_RAIL_WIDTH + SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     width: BUBBLE_SIZE,

@@ -1,77 +1,62 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { HorizontalScroller } from '@/components/horizontal-scroller';
 import { IconButton } from '@/components/icon-button';
 import { PageHeader } from '@/components/page-header';
-import { ThemedText } from '@/components/themed-text';
-import { joinFacts } from '@/library/row-text';
+import type { LibrarySection } from '@/player/library';
 import { SPACING } from '@/theme/tokens';
-import { useWindowLayout } from '@/theme/use-window-layout';
 
 import { usePane } from './browse-pane';
-import { SectionTools, type SectionToolsProps } from './section-tools';
+import { SectionChips, type SectionChipsProps } from './section-chips';
+import { useShuffleAll } from './use-shuffle-all';
 
-const SINGLE_LINE_MIN_WIDTH = 680;
+const SINGLE_LINE_MIN_WIDTH = 720;
+const SHUFFLE_ALL_SECTIONS: LibrarySection[] = ['songs', 'artists', 'albums', 'genres'];
 
-interface SectionHeaderProps extends SectionToolsProps {
+interface SectionHeaderProps extends SectionChipsProps {
   /** Undefined until the first page has arrived. */
   rowCount?: number;
 }
 
 export function SectionHeader({ query, canSort, rowCount }: SectionHeaderProps) {
+  const { section } = query;
   const { t } = useTranslation();
-  const { catalog, width } = usePane();
-  // A phone on its side has width to spare, and no height for a second line.
-  const isSingleLine = !useWindowLayout().isTablet && width >= SINGLE_LINE_MIN_WIDTH;
-  const { isShared, name } = catalog.selectedLibrary;
-  const choices = joinFacts([
-    isShared && name,
-    query.order === 'dateAdded' && t('library.newestFirst'),
-  ]);
-
-  const toolbar = (
-    <View style={[styles.toolbar, !isSingleLine && styles.secondLine]}>
-      <View style={isSingleLine ? styles.inlineSummary : styles.summary}>
-        {rowCount !== undefined && (
-          <ThemedText variant="denseTitle" color="onSurfaceVariant">
-            {t(`library.counts.${query.section}`, { count: rowCount })}
-          </ThemedText>
-        )}
-        {choices ? (
-          <ThemedText variant="caption" color="primary" numberOfLines={2}>
-            {choices}
-          </ThemedText>
-        ) : null}
-      </View>
-      <SectionTools query={query} canSort={canSort} />
-    </View>
+  const shuffleAll = useShuffleAll();
+  const isSingleLine = usePane().width >= SINGLE_LINE_MIN_WIDTH;
+  const chips = (
+    <HorizontalScroller style={isSingleLine ? styles.inlineChips : styles.secondLine}>
+      <SectionChips query={query} canSort={canSort} />
+    </HorizontalScroller>
   );
 
   return (
     <>
       <PageHeader
-        title={t(`library.sections.${query.section}`)}
+        title={t(`library.sections.${section}`)}
+        caption={rowCount === undefined ? '' : t(`library.counts.${section}`, { count: rowCount })}
         navigation="menu"
         actions={
           <>
-            {isSingleLine && toolbar}
+            {isSingleLine && chips}
             <IconButton
               icon="search"
               label={t('shell.search')}
               onPress={() => router.push({ pathname: '/search', params: { origin: 'library' } })}
             />
+            {shuffleAll && SHUFFLE_ALL_SECTIONS.includes(section) && (
+              <IconButton icon="shuffle" tone="filled" {...shuffleAll} />
+            )}
           </>
         }
       />
-      {!isSingleLine && toolbar}
+      {!isSingleLine && chips}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center' },
-  secondLine: { marginTop: -SPACING.sm, marginBottom: SPACING.sm, paddingHorizontal: SPACING.md },
-  summary: { flex: 1, marginHorizontal: SPACING.sm },
-  inlineSummary: { alignItems: 'flex-end', maxWidth: 180, marginRight: SPACING.md },
+  inlineChips: { maxWidth: '56%' },
+  secondLine: { marginTop: -SPACING.xs, marginBottom: SPACING.xs },
 });

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { useShuffleAll } from '@/components/library/use-shuffle-all';
 import { Spinner } from '@/components/spinner';
 import { ThemedText } from '@/components/themed-text';
-import { useCatalogQuery } from '@/library/library-browser-provider';
 import { openTopLevelScreen } from '@/navigation/navigate';
-import { useQueue } from '@/queue/queue-provider';
 import { useSession, useSessionState } from '@/session/session-provider';
 import type { SessionState } from '@/session/session-state';
 import { SPACING } from '@/theme/tokens';
@@ -50,20 +49,12 @@ export function IdlePanel() {
 
 function StartActions() {
   const { t } = useTranslation();
-  const { playMedia } = useQueue();
-  const libraryId = useCatalogQuery().data?.selectedLibrary.id;
-  const canPlayShuffled = useSessionState((state) => state.capabilities?.canPlayShuffled);
+  const shuffleAll = useShuffleAll();
 
   return (
     <>
       <PlayPauseButton size={PLAY_BUTTON_SIZE} />
-      {canPlayShuffled && libraryId !== undefined && (
-        <Button
-          tone="tonal"
-          label={t('library.shuffleAll')}
-          onPress={() => playMedia({ target: { type: 'allSongs', libraryId }, mode: 'shuffle' })}
-        />
-      )}
+      {shuffleAll && <Button tone="tonal" {...shuffleAll} />}
       <Button
         tone="tonal"
         label={t('playback.idle.browse')}

@@ -1,9 +1,11 @@
 import { usePathname } from 'expo-router';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { ListRow } from '@/components/list-row';
+import { useIsForeground } from '@/components/use-visibility';
 import { goHome } from '@/navigation/navigate';
 import { useLoadedTrack } from '@/playback/playback-provider';
 import { useElapsedSeconds } from '@/playback/use-elapsed-seconds';
@@ -13,7 +15,6 @@ import { CORNERS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { PlayPauseButton } from './play-pause-button';
 import { getTrackCover } from './track-cover';
 import { TrackSkipButton } from './transport-row';
-import { useIsForeground } from './use-visibility';
 
 const PATHS_WITHOUT_MINI_PLAYER = ['/', '/pairing'];
 
@@ -24,13 +25,14 @@ export function MiniPlayer() {
   const track = useLoadedTrack();
   if (!track || PATHS_WITHOUT_MINI_PLAYER.includes(pathname)) return null;
   const title = track.title || t('common.untitled');
+  const caption = track.artist || track.album;
 
   return (
     <View role="region" aria-label={t('playback.miniPlayer')} style={styles.frame}>
       <ListRow
-        label={t('playback.openNowPlaying', { title })}
+        label={t('playback.openNowPlaying', { title: compact([title, caption]).join(', ') })}
         title={title}
-        caption={track.artist || track.album}
+        caption={caption}
         leading={<Artwork {...getTrackCover(track)} size={TOUCH_TARGET_SIZE} hasTransition />}
         trailing={
           <View style={styles.buttons}>

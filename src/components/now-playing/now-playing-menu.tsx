@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/action-sheet';
+import { ActionSheet } from '@/components/action-sheet';
 import { Artwork } from '@/components/artwork/artwork';
-import type { IconName } from '@/components/icon';
+import { useMediaActions } from '@/components/library/use-media-actions';
 import { ROW_ARTWORK_SIZE } from '@/components/list-row';
-import { hasRelatedCollection } from '@/library/related-collections';
-import type { LoadedTrack } from '@/playback/playback-provider';
+import { type LoadedTrack, usePlaybackState } from '@/playback/playback-provider';
 import { getItemRef } from '@/playback/playback-rules';
-import type { RelatedCollections } from '@/player/library';
-import { useQueue } from '@/queue/queue-provider';
-import { useSessionState } from '@/session/session-provider';
 
 import { getTrackCover } from './track-cover';
-import { useOpenTrackCollection, useQueueShortcut, useSpeakersShortcut } from './use-shortcuts';
+import { useQueueShortcut, useSpeakersShortcut } from './use-shortcuts';
 
 interface NowPlayingMenuProps {
   track: LoadedTrack | null;
@@ -22,18 +18,11 @@ interface NowPlayingMenuProps {
 
 export function NowPlayingMenu({ track, onOpenSleepPicker, onClose }: NowPlayingMenuProps) {
   const { t } = useTranslation();
-  const { startMix } = useQueue();
-  const openTrackCollection = useOpenTrackCollection();
+  const { createMixAction, createGoToAction } = useMediaActions();
+  const nowPlaying = usePlaybackState((state) => state.nowPlaying);
   const speakersShortcut = useSpeakersShortcut();
   const queueShortcut = useQueueShortcut();
-  const disabled = !useSessionState((state) => state.areControlsEnabled);
   const mixSeed = track?.canGeniusMix && getItemRef(track);
-
-  function getGoToAction(relation: keyof RelatedCollections, icon: IconName): SheetAction | null {
-    if (!track || !hasRelatedCollection(track, relation)) return null;
-    const label = t(`library.goTo.${relation}`);
-    return { label, icon, disabled, onPress: () => openTrackCollection(relation) };
-  }
 
   return (
     <ActionSheet
@@ -42,14 +31,9 @@ export function NowPlayingMenu({ track, onOpenSleepPicker, onClose }: NowPlaying
       leading={track && <Artwork {...getTrackCover(track)} size={ROW_ARTWORK_SIZE} />}
       onClose={onClose}
       actions={[
-        mixSeed && {
-          label: t('library.startMix'),
-          icon: 'sparkles-outline',
-          disabled,
-          onPress: () => startMix(mixSeed),
-        },
-        getGoToAction('artist', 'person-outline'),
-        getGoToAction('album', 'disc-outline'),
+        mixSeed && createMixAction(mixSeed),
+        track && nowPlaying && createGoToAction(nowPlaying, 'artist'),
+        track && nowPlaying && createGoToAction(nowPlaying, 'album'),
         speakersShortcut,
         queueShortcut,
         track && {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { ListRow } from '@/components/list-row';
+import { fitWorkTitle } from '@/components/queue/track-row';
 import { ThemedText } from '@/components/themed-text';
 import type { QueueRow } from '@/queue/queue-contents';
 import { useDisplayedListing, useQueue } from '@/queue/queue-provider';
@@ -14,6 +15,8 @@ import { useQueueShortcut } from './use-shortcuts';
 
 /** Reserved while the queue is empty or loading, so that the controls above do not move. */
 const PREVIEW_HEIGHT = 90;
+/** In the narrowest column. */
+const TITLE_WIDTH = 200;
 
 /** The next few tracks, side by side. */
 export function QueuePreview({ columnCount }: { columnCount: number }) {
@@ -44,7 +47,7 @@ function PreviewRow({ row }: { row: QueueRow }) {
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
   return (
     <ListRow
-      title={row.title || t('common.untitled')}
+      title={fitWorkTitle(row.title, TITLE_WIDTH) || t('common.untitled')}
       caption={row.artist}
       leading={<Artwork artwork={row.artwork} seed={row.album} size={TOUCH_TARGET_SIZE} />}
       disabled={!areControlsEnabled}

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressLine } from '@/components/progress-line';
 import { Slider } from '@/components/slider';
 import { ThemedText } from '@/components/themed-text';
+import { useIsScreenVisible } from '@/components/use-visibility';
 import { formatClockTime } from '@/i18n/format-clock-time';
 import { type LoadedTrack, usePlayback } from '@/playback/playback-provider';
 import { useElapsedSeconds } from '@/playback/use-elapsed-seconds';
 import { useSessionState } from '@/session/session-provider';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
-
-import { useIsScreenVisible } from './use-visibility';
 
 const STEP_SECONDS = 10;
 

@@ -15,7 +15,7 @@ import { TopBar } from './top-bar';
 import { getTrackCover } from './track-cover';
 
 /** At this opacity, text keeps its contrast over a white or a black cover. */
-const BACKDROP_SCRIM_OPACITY = 0.75;
+const BACKDROP_SCRIM_OPACITY = 0.8;
 
 export function SplitFrame({ track, layout, children }: FrameProps) {
   const scrimColor = applyOpacity(useTheme().colors.background, BACKDROP_SCRIM_OPACITY);

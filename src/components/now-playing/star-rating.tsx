@@ -7,12 +7,11 @@ import { useStore } from 'zustand';
 import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
+import { useIsScreenVisible } from '@/components/use-visibility';
 import { usePlayback } from '@/playback/playback-provider';
 import { MAX_STAR_COUNT } from '@/playback/rating';
 import { useSessionState } from '@/session/session-provider';
 import { CORNERS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
-
-import { useIsScreenVisible } from './use-visibility';
 
 export function StarRating() {
   const { t } = useTranslation();

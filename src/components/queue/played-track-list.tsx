@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/empty-state';
+import { useMediaActions } from '@/components/library/use-media-actions';
 import { MoreButton } from '@/components/more-button';
+import { PendingState } from '@/components/pending-state';
 import { getTrackKey } from '@/player/now-playing';
 import { type QueueRow, toItemList } from '@/queue/queue-contents';
 import { useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 
-import { PendingContents } from './pending-contents';
 import { queueStyles } from './queue-metrics';
 import { TrackMenu } from './track-menu';
 import { TrackRow } from './track-row';
@@ -32,7 +33,7 @@ export function PlayedTrackList() {
     if (isEnabled) void playedTracks.loadRows();
   }, [playedTracks, isEnabled, trackKey]);
 
-  if (!rows || error) return <PendingContents error={error} onRetry={playedTracks.loadRows} />;
+  if (!rows || error) return <PendingState error={error} onRetry={playedTracks.loadRows} />;
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -67,6 +68,7 @@ export function PlayedTrackList() {
 function PlayedTrackMenu({ row, onClose }: { row: QueueRow; onClose(): void }) {
   const { t } = useTranslation();
   const queue = useQueue();
+  const { createPlayAction } = useMediaActions();
   const capabilities = useSessionState((state) => state.capabilities?.queue);
   const disabled = useSessionState((state) => !state.areControlsEnabled);
   const target = toItemList([row]);
@@ -82,18 +84,8 @@ function PlayedTrackMenu({ row, onClose }: { row: QueueRow; onClose(): void }) {
           disabled,
           onPress: () => queue.replayRow(row),
         },
-        capabilities?.canPlayNext && {
-          label: t('queue.actions.playNext'),
-          icon: 'return-down-forward',
-          disabled,
-          onPress: () => queue.playMedia({ target, mode: 'next' }),
-        },
-        capabilities?.canAppend && {
-          label: t('queue.actions.append'),
-          icon: 'add',
-          disabled,
-          onPress: () => queue.playMedia({ target, mode: 'append' }),
-        },
+        capabilities?.canPlayNext && createPlayAction(target, 'next'),
+        capabilities?.canAppend && createPlayAction(target, 'append'),
       ]}
     />
   );

@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
 import { PageHeader } from '@/components/page-header';
+import { PendingState } from '@/components/pending-state';
 import { useDisplayedListing, useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 
 import { EmptyQueue } from './empty-queue';
-import { PendingContents } from './pending-contents';
 import { PlayedTrackList } from './played-track-list';
 import { QueueList } from './queue-list';
 import { QueueMenuButton } from './queue-menu-button';
@@ -56,7 +56,7 @@ function QueuedTracks() {
   // Without a connection the banner explains the failure, and the last rows stay displayed.
   const isConnected = useSessionState(({ state }) => state === 'connected');
   if (!listing || (error && isConnected)) {
-    return <PendingContents error={error} onRetry={queue.reloadContents} />;
+    return <PendingState error={error} onRetry={queue.reloadContents} />;
   }
   if (listing.rows.length === 0) return <EmptyQueue isHidden={!listing.isComplete} />;
   return <QueueList listing={listing} />;

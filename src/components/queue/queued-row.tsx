@@ -9,7 +9,7 @@ import { useSetting } from '@/settings/settings-provider';
 import { DragHandle } from './drag-handle';
 import type { RowItem } from './queue-layout';
 import { SwipeToRemove } from './swipe-to-remove';
-import { TrackArtwork, TrackRow, useTrackTexts } from './track-row';
+import { getTrackTexts, TrackArtwork, TrackRow } from './track-row';
 import { usePressGuard } from './use-press-guard';
 import { useRowActions } from './use-row-actions';
 
@@ -23,7 +23,7 @@ export function QueuedRow({ row, isFirst, isLast, onOpenMenu }: QueuedRowProps) 
   const capabilities = useSessionState((state) => state.capabilities?.queue);
   const isEnabled = useSessionState((state) => state.areControlsEnabled);
   const [dragByArt] = useSetting('dragByArt');
-  const { title } = useTrackTexts(row);
+  const { title } = getTrackTexts(t, row);
   const actions = useRowActions({ row, isFirst, isLast });
   const { onActiveChange, isPressAllowed } = usePressGuard();
   const gestureProps = { rowKey: row.key, isEnabled, onActiveChange };

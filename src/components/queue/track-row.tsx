@@ -1,20 +1,34 @@
+import type { TFunction } from 'i18next';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { Icon, type IconName } from '@/components/icon';
 import { ListRow, type ListRowProps, ROW_ARTWORK_SIZE } from '@/components/list-row';
 import { formatClockTime } from '@/i18n/format-clock-time';
+import { getMaxTitleLength } from '@/library/pane-layout';
+import { joinFacts } from '@/library/row-text';
+import { shortenTitle } from '@/library/shorten-title';
 import type { QueueRow } from '@/queue/queue-contents';
-import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { TEXT_STYLES } from '@/theme/typography';
+
+/** The width that gutters, paddings, artwork and the trailing button take from a row's text. */
+const ROW_CHROME_WIDTH = 166;
 
 type Track = Pick<QueueRow, 'title' | 'artist' | 'album' | 'durationMs' | 'artwork'>;
 
-export function useTrackTexts({ title, artist, durationMs }: Track) {
-  const { t } = useTranslation();
+export function getTrackTexts(t: TFunction, { title, artist, durationMs }: Track) {
   const duration = durationMs > 0 && formatClockTime(durationMs);
-  return { title: title || t('common.untitled'), caption: compact([artist, duration]).join(' · ') };
+  return { title: title || t('common.untitled'), caption: joinFacts([artist, duration]) };
+}
+
+/** Keeps the movement of a title such as `Symphony No. 9: II. Largo` visible on a single line. */
+export function fitWorkTitle(title: string, textWidth: number): string {
+  if (!title.includes(': ')) return title;
+  const twoLineLength = getMaxTitleLength(textWidth, TEXT_STYLES.title.fontSize);
+  return shortenTitle(title, Math.floor(twoLineLength / 2));
 }
 
 export function TrackArtwork({ track }: { track: Track }) {
@@ -22,12 +36,17 @@ export function TrackArtwork({ track }: { track: Track }) {
 }
 
 export function TrackRow({ track, style, ...rowProps }: { track: Track } & Partial<ListRowProps>) {
-  const texts = useTrackTexts(track);
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { title, caption } = getTrackTexts(t, track);
+  const textWidth = (Math.min(width, MAX_CONTENT_WIDTH) - ROW_CHROME_WIDTH) / fontScale;
   return (
     <ListRow
       leading={<TrackArtwork track={track} />}
       style={[styles.row, style]}
-      {...texts}
+      title={fitWorkTitle(title, textWidth)}
+      caption={caption}
+      label={compact([title, caption]).join(', ')}
       {...rowProps}
     />
   );

@@ -6,7 +6,7 @@ export function NoMatchesState() {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="search"
+      icon="search-outline"
       title={t('search.noMatches.title')}
       hint={t('search.noMatches.hint')}
     />

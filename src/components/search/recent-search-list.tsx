@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { GroupHeading } from '@/components/group-heading';
 import { IconButton } from '@/components/icon-button';
 import { IconDisc } from '@/components/icon-disc';
 import { usePane } from '@/components/library/browse-pane';
@@ -11,8 +12,6 @@ import { ListRow } from '@/components/list-row';
 import { CELL_GAP } from '@/library/pane-layout';
 import { useSearch } from '@/search/search-provider';
 import { PAGE_GUTTER } from '@/theme/tokens';
-
-import { GroupHeading } from './group-heading';
 
 export function RecentSearchList() {
   const { t } = useTranslation();
@@ -29,7 +28,11 @@ export function RecentSearchList() {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {texts.length === 0 ? (
-        <EmptyState icon="search" title={t('search.start.title')} hint={t('search.start.hint')} />
+        <EmptyState
+          icon="search-outline"
+          title={t('search.start.title')}
+          hint={t('search.start.hint')}
+        />
       ) : (
         <GroupHeading title={t('search.recent.title')}>
           <Button

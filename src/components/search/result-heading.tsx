@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { GroupHeading } from '@/components/group-heading';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
 import type { SearchQuery } from '@/player/library';
 import { useSearch } from '@/search/search-provider';
 import { CORNERS, ICON_SIZES, SPACING } from '@/theme/tokens';
-
-import { GroupHeading } from './group-heading';
 
 export function ResultHeading({ query, hasMore }: { query: SearchQuery; hasMore: boolean }) {
   const { t } = useTranslation();

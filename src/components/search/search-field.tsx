@@ -11,7 +11,7 @@ import { CORNERS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 export function SearchField() {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors, inputColorProps } = useTheme();
   const { setTypedText, submitSearch } = useSearch();
   const typedText = useSearchState((state) => state.typedText);
   const isSearching = useSearchState((state) => state.isSearching);
@@ -40,9 +40,7 @@ export function SearchField() {
         autoCorrect={false}
         // In landscape, Android would otherwise cover the results with a full-screen editor.
         disableFullscreenUI
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        cursorColor={colors.primary}
-        placeholderTextColor={colors.onSurfaceVariant}
+        {...inputColorProps}
         style={[styles.input, { color: colors.onSurface }]}
       />
       {typedText !== '' && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/error-state';
+import { GroupHeading } from '@/components/group-heading';
 import { usePane } from '@/components/library/browse-pane';
 import { LibraryCell } from '@/components/library/library-cell';
 import { RetryBar } from '@/components/library/retry-bar';
@@ -14,7 +15,6 @@ import { useSearch, useSearchState } from '@/search/search-provider';
 import { getPreviewRowCount, listResultEntries, type ResultEntry } from '@/search/search-results';
 import { PAGE_GUTTER } from '@/theme/tokens';
 
-import { GroupHeading } from './group-heading';
 import { NoMatchesState } from './no-matches-state';
 import { ResultHeading } from './result-heading';
 

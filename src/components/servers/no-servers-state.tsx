@@ -31,7 +31,11 @@ export function NoServersState({ discovery, onRescan }: NoServersStateProps) {
   }
   if (discovery.scanStatus === 'idle' || discovery.scanStatus === 'scanning') {
     return (
-      <EmptyState icon="wifi" title={t('servers.scanning.title')} hint={t('servers.scanning.hint')}>
+      <EmptyState
+        icon="wifi-outline"
+        title={t('servers.scanning.title')}
+        hint={t('servers.scanning.hint')}
+      >
         <Spinner size="large" style={{ height: TOUCH_TARGET_SIZE }} />
       </EmptyState>
     );

@@ -17,7 +17,7 @@ export function ServerLimitPrompt() {
 
   return (
     <Callout
-      icon="albums-outline"
+      icon="desktop-outline"
       tone="selected"
       title={t('servers.limit.title')}
       text={t('servers.limit.text', { limit: MAX_SAVED_SERVERS, name: overflowServer.name })}

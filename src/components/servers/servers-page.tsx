@@ -75,7 +75,7 @@ export function ServersPage() {
           onPress={() => setIsAddingAddress(true)}
         />
         <GroupItem
-          icon="pulse-outline"
+          icon="help-buoy-outline"
           title={t('connection.help.title')}
           onPress={() => router.navigate('/connection-help')}
         />

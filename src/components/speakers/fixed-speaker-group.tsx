@@ -5,7 +5,7 @@ import { Group } from '@/components/group';
 import { GroupItem } from '@/components/group-item';
 import { useSpeakersState } from '@/speakers/speakers-provider';
 
-import { VolumeCapDialog } from './volume-cap-dialog';
+import { describeCap, VolumeCapDialog } from './volume-cap-dialog';
 
 /** For a player whose one speaker cannot be changed. */
 export function FixedSpeakerGroup() {
@@ -15,7 +15,6 @@ export function FixedSpeakerGroup() {
   const [isEditingCap, setIsEditingCap] = useState(false);
   if (!speaker) return null;
 
-  const level = caps[speaker.id];
   return (
     <>
       <Group title={t('speakers.playOn')}>
@@ -28,9 +27,7 @@ export function FixedSpeakerGroup() {
         <GroupItem
           icon="speedometer-outline"
           title={t('speakers.cap.title')}
-          caption={
-            level === undefined ? t('speakers.cap.none') : t('speakers.cap.value', { level })
-          }
+          caption={describeCap(t, caps[speaker.id])}
           onPress={() => setIsEditingCap(true)}
         />
       </Group>

@@ -29,4 +29,4 @@ export function MasterGroup() {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: SPACING.sm } });
+const styles = StyleSheet.create({ row: { padding: SPACING.sm, paddingRight: 0 } });

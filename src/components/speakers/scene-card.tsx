@@ -22,6 +22,8 @@ export function SceneCard({ scene }: { scene: Scene }) {
   const isCurrent = useSpeakersState((state) => isSceneCurrent(scene, state.speakers, state.caps));
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
   const [modal, setModal] = useState<'menu' | 'rename' | null>(null);
+  const caption = t('speakers.scenes.speakerCount', { count: speakers.length });
+  const label = `${name}, ${caption}`;
   const openMenu = () => setModal('menu');
   const closeModal = () => setModal(null);
 
@@ -33,7 +35,7 @@ export function SceneCard({ scene }: { scene: Scene }) {
   return (
     <>
       <PressableContainer
-        label={isCurrent ? t('speakers.scenes.current', { name }) : name}
+        label={isCurrent ? t('speakers.scenes.current', { name: label }) : label}
         isSelected={isCurrent}
         disabled={!areControlsEnabled}
         onPress={handlePress}
@@ -50,7 +52,7 @@ export function SceneCard({ scene }: { scene: Scene }) {
             {name}
           </ThemedText>
           <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {t('speakers.scenes.speakerCount', { count: speakers.length })}
+            {caption}
           </ThemedText>
         </View>
       </PressableContainer>

@@ -1,12 +1,11 @@
-import compact from 'lodash/compact';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GROUP_TEXT_INSET } from '@/components/group';
 import { GroupItem } from '@/components/group-item';
 import { playSelectionHaptic } from '@/components/haptics';
 import { type FilledIconName, Icon } from '@/components/icon';
-import { IconButton } from '@/components/icon-button';
+import { joinFacts } from '@/library/row-text';
 import type { Speaker } from '@/player/speaker';
 import { useSessionState } from '@/session/session-provider';
 import { MAX_VOLUME } from '@/speakers/mix';
@@ -16,7 +15,7 @@ import { getCap } from '@/speakers/volume-caps';
 import { ICON_SIZES, SPACING } from '@/theme/tokens';
 
 import { FailureActions } from './failure-actions';
-import { VolumeCapDialog } from './volume-cap-dialog';
+import { SpeakerMenuButton } from './speaker-menu-button';
 import { VolumeSlider } from './volume-slider';
 
 function getSpeakerIcon({ isComputer, isTvBox }: Speaker): FilledIconName {
@@ -31,14 +30,13 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
   const cap = useSpeakersState((state) => getCap(state.caps, id));
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
   const canSetVolume = useSessionState((state) => state.nowPlaying?.canSetVolume ?? true);
-  const [isEditingCap, setIsEditingCap] = useState(false);
 
   // A speaker that is being retried shows as active.
   const shownFailure = active ? undefined : failure;
   const isCapped = cap < MAX_VOLUME;
   const icon = getSpeakerIcon(speaker);
   const inactiveTone = shownFailure ? 'error' : 'tonal';
-  const details = compact([
+  const details = joinFacts([
     speaker.isTvBox && t('speakers.tvBox'),
     speaker.needsPassword && !active && t('speakers.hasPassword'),
     isCapped &&
@@ -51,25 +49,24 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
   }
 
   return (
-    <View>
+    <View style={styles.item}>
       <GroupItem
         role="checkbox"
         aria-checked={active}
         icon={active ? icon : `${icon}-outline`}
         iconTone={active ? 'filled' : inactiveTone}
         title={name}
-        caption={shownFailure ? t(`speakers.status.${shownFailure.reason}`) : details.join(' · ')}
+        caption={shownFailure ? t(`speakers.status.${shownFailure.reason}`) : details}
         disabled={!areControlsEnabled}
         onPress={toggleSpeaker}
-        style={!shownFailure && styles.heading}
+        style={styles.heading}
+        trailing={<SpeakerMenuButton speaker={speaker} />}
         indicator={
-          <View style={styles.checkbox}>
-            <Icon
-              name={active ? 'checkmark-circle' : 'ellipse-outline'}
-              color={active ? 'primary' : 'outline'}
-              size={ICON_SIZES.large}
-            />
-          </View>
+          <Icon
+            name={active ? 'checkmark-circle' : 'ellipse-outline'}
+            color={active ? 'primary' : 'outline'}
+            size={ICON_SIZES.large}
+          />
         }
       />
       {shownFailure ? (
@@ -82,25 +79,16 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
             limit={cap}
             disabled={!active || !areControlsEnabled || !canSetVolume}
             onChange={(level) => setSpeakerVolume(id, level)}
-            leading={
-              <IconButton
-                icon={isCapped ? 'speedometer' : 'speedometer-outline'}
-                tone={isCapped ? 'selected' : 'plain'}
-                size={32}
-                label={t('speakers.cap.edit', { name })}
-                onPress={() => setIsEditingCap(true)}
-              />
-            }
           />
         </View>
       )}
-      {isEditingCap && <VolumeCapDialog speaker={speaker} onClose={() => setIsEditingCap(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: 0 },
-  checkbox: { width: 40, alignItems: 'center' },
-  volume: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  item: { paddingTop: SPACING.sm },
+  heading: { paddingRight: 0, paddingVertical: SPACING.xs },
+  // The track starts under the name.
+  volume: { paddingLeft: GROUP_TEXT_INSET },
 });

@@ -2,17 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
-import { LoadingState } from '@/components/loading-state';
+import { PendingState } from '@/components/pending-state';
 import { ScrollPage } from '@/components/scroll-page';
-import { createNotConnectedError } from '@/session/operation-gate';
 import { useSessionState } from '@/session/session-provider';
 import { useSpeakers, useSpeakersState } from '@/speakers/speakers-provider';
 
 import { FixedSpeakerGroup } from './fixed-speaker-group';
 import { MasterGroup } from './master-group';
-import { SaveSceneGroup } from './save-scene-group';
-import { SceneRow } from './scene-row';
+import { SceneGroup } from './scene-group';
 import { SpeakerGroup } from './speaker-group';
 import { useSpeakerPolling } from './use-speaker-polling';
 
@@ -33,10 +30,9 @@ function SpeakersContent() {
 
   return canSelectSpeakers ? (
     <>
-      <SceneRow />
+      <SceneGroup />
       <MasterGroup />
       <SpeakerGroup />
-      <SaveSceneGroup />
     </>
   ) : (
     <>
@@ -51,11 +47,8 @@ function NoSpeakersState() {
   const { refreshSpeakers } = useSpeakers();
   const isLoaded = useSpeakersState((state) => state.masterVolume !== null);
   const loadError = useSpeakersState((state) => state.loadError);
-  const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
-  const error = areControlsEnabled ? loadError : createNotConnectedError();
 
-  if (error) return <ErrorState error={error} onRetry={refreshSpeakers} />;
-  if (!isLoaded) return <LoadingState />;
+  if (!isLoaded || loadError) return <PendingState error={loadError} onRetry={refreshSpeakers} />;
   return (
     <EmptyState
       icon="volume-mute-outline"

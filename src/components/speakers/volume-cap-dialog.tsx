@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,10 @@ import { SPACING } from '@/theme/tokens';
 import { VolumeSlider } from './volume-slider';
 
 const SUGGESTED_CAP = 70;
+
+export function describeCap(t: TFunction, cap: number | undefined): string {
+  return cap === undefined ? t('speakers.cap.none') : t('speakers.cap.value', { level: cap });
+}
 
 export function VolumeCapDialog({ speaker, onClose }: { speaker: Speaker; onClose(): void }) {
   const { t } = useTranslation();

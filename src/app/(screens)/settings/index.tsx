@@ -17,7 +17,7 @@ export default function SettingsRoute() {
       <BehaviorSettings />
       <Group>
         <GroupItem
-          icon="pulse-outline"
+          icon="help-buoy-outline"
           title={t('connection.help.title')}
           onPress={() => router.navigate('/connection-help')}
         />

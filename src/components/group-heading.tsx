@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionLabel } from '@/components/section-label';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { SectionLabel } from './section-label';
 
 /** `children` is an optional button at the end of the line. */
 export function GroupHeading({ title, children }: { title: string; children?: ReactNode }) {
