@@ -1,5 +1,6 @@
-import { getButton, setNetworkType } from './support/actions';
+import { denyLocalNetwork, setNetworkType } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getDialog, getHeading } from './support/locators';
 
 const FAULTS = [
   {
@@ -24,15 +25,15 @@ for (const { banner, nextStep, applyFault } of FAULTS) {
   test(`the banner "${banner}" leads to its next step`, async ({ page, launchApp }) => {
     await applyFault(page, await launchConnectedApp(launchApp));
     await page.getByRole('button', { name: banner }).click();
-    await expect(page.getByRole('heading', { name: nextStep })).toBeVisible();
+    await expect(getHeading(page, nextStep)).toBeVisible();
   });
 }
 
 test('the empty screen leads to help for a refused permission', async ({ page, home }) => {
   await home.openApp();
-  await page.evaluate(() => window.divanPreview.setLocalNetworkPermission('denied'));
+  await denyLocalNetwork(page);
   await getButton(page, 'Connection help').click();
-  await expect(page.getByRole('heading', { name: 'Allow local network access' })).toBeVisible();
+  await expect(getHeading(page, 'Allow local network access')).toBeVisible();
 });
 
 test('the shared report holds the results and no pairing GUID', async ({ page, launchApp }) => {
@@ -60,7 +61,7 @@ test('an unknown player at the saved address gets no GUID without consent', asyn
     port: player.address.port,
   });
   await otherPlayer.stopAdvertising();
-  await expect(page.getByRole('dialog', { name: 'Is this your player?' })).toBeVisible({
+  await expect(getDialog(page, 'Is this your player?')).toBeVisible({
     timeout: 40_000,
   });
   await getButton(page, 'No').click();

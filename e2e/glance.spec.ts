@@ -1,7 +1,6 @@
-import { getButton } from './support/actions';
+import { refusePermissionPrompts, runPhoneControl } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const getSwitch = (page, title) => page.getByRole('switch', { name: new RegExp(`^${title},`) });
+import { getButton, getDialog, getSwitch } from './support/locators';
 
 function getPhoneState(page) {
   return page.evaluate(() => window.divanPreview.device.glance.store.getState());
@@ -9,13 +8,6 @@ function getPhoneState(page) {
 
 function waitForPhone(page, expected) {
   return expect.poll(() => getPhoneState(page)).toMatchObject(expected);
-}
-
-function runPhoneControl(page, name, argument) {
-  return page.evaluate(
-    (call) => window.divanPreview.device.glance.controls[call.name](call.argument),
-    { name, argument },
-  );
 }
 
 test('acceptance 8: the volume-up key raises the player from 50 to 55', async ({ page, home }) => {
@@ -60,9 +52,7 @@ test('a refused phone permission leaves the switch off and says why', async ({
   launchApp,
 }) => {
   await launchApp({ path: '/settings' });
-  await page.evaluate(() =>
-    window.divanPreview.device.glance.store.setState({ refusesPrompts: true }),
-  );
+  await refusePermissionPrompts(page);
 
   await getSwitch(page, 'Pause on call').click();
 
@@ -94,7 +84,7 @@ test('declining the notification prompt turns the notification off', async ({
 
   await getButton(page, 'No thanks').click();
 
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getDialog(page)).toBeHidden();
   await expect(getSwitch(page, 'Notification')).not.toBeChecked();
   expect(await getPhoneState(page)).toMatchObject({ promptCount: 0, notification: null });
 });

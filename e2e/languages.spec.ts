@@ -1,5 +1,6 @@
-import { getButton, getVisibleText, openScreen } from './support/actions';
+import { openScreen } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 

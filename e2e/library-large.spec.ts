@@ -6,17 +6,16 @@ import { createLibrary } from '@dev/fake-player/library/create-library';
 import { generateLibrary } from '@dev/fake-player/library/generate-library';
 import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
+import { dragPointer, openScreen, setNetworkType } from './support/actions';
+import { expect, test } from './support/fixtures';
 import {
   getLetterPoint,
-  getRow,
-  getSearchField,
   listVisibleTitles,
   pressLetter,
   scrollList,
   waitForTitles,
-} from './library-actions';
-import { dragPointer, getButton, openScreen, setNetworkType } from './support/actions';
-import { expect, test } from './support/fixtures';
+} from './support/library-actions';
+import { getButton, getRow, getSearchField, getSlider } from './support/locators';
 
 const PAGE_REQUEST = /\/items\?.*index=(\d*00|0)-\d*99\b/;
 const getLargeLibrary = once(() => generateLibrary({ seed: 1, trackCount: 100_000 }));
@@ -59,7 +58,7 @@ test.describe('with 100,000 songs', () => {
   });
 
   test('the rail steps through the letters without a pointer', async ({ page }) => {
-    const rail = page.getByRole('slider', { name: 'Jump to letter' });
+    const rail = getSlider(page, 'Jump to letter');
     await rail.press('ArrowDown');
     await waitForTitles(page, /^B/);
     await expect(rail).toHaveAttribute('aria-valuetext', 'B');

@@ -1,12 +1,7 @@
-import {
-  chooseRowAction,
-  getRow,
-  listVisibleTitles,
-  pickOption,
-  waitForTitles,
-} from './library-actions';
-import { getButton, openScreen } from './support/actions';
+import { chooseRowAction, openScreen } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { listVisibleTitles, pickOption, waitForTitles } from './support/library-actions';
+import { getButton, getDialog, getRow } from './support/locators';
 
 /** The section, the rows to press in turn, and the tags of the track that must then play. */
 const SECTION_JOURNEYS = [
@@ -90,7 +85,7 @@ test('a long press opens the actions without playing the row', async ({ page, la
   await getRow(page, 'Azotea').click();
   await getRow(page, 'Ropa Tendida').hover();
   await page.mouse.down();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(getDialog(page)).toBeVisible();
   await page.mouse.up();
   await getButton(page, 'Play Next').click();
   await expect.poll(() => player.getQueueTitles()[0]).toBe('Ropa Tendida');
@@ -114,6 +109,6 @@ test('starts a mix from any song', async ({ page, launchApp }) => {
 test('a player without a queue is offered no queue actions', async ({ page, launchApp }) => {
   await launchApp({ profile: 'rhythmbox', path: '/library/albums' });
   await getButton(page, 'More actions for Azotea').click();
-  const actions = page.getByRole('dialog').getByRole('button').filter({ hasText: /\w/ });
+  const actions = getDialog(page).getByRole('button').filter({ hasText: /\w/ });
   await expect(actions).toHaveText([/Play$/, /Shuffle$/]);
 });

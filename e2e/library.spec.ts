@@ -1,18 +1,16 @@
 import { createLibrary } from '@dev/fake-player/library/create-library';
 import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
+import { chooseRowAction, openScreen, setNetworkType, showSideBar } from './support/actions';
+import { expect, test } from './support/fixtures';
 import {
-  chooseRowAction,
-  getHeading,
-  getRow,
   listVisibleTitles,
   pickOption,
   pressLetter,
   scrollList,
   waitForTitles,
-} from './library-actions';
-import { getButton, openScreen, setNetworkType, showSideBar } from './support/actions';
-import { expect, test } from './support/fixtures';
+} from './support/library-actions';
+import { getButton, getHeading, getRadio, getRow, getTab } from './support/locators';
 
 test('acceptance 11: the dark theme and the grid view persist across a restart', async ({
   page,
@@ -20,7 +18,7 @@ test('acceptance 11: the dark theme and the grid view persist across a restart',
 }) => {
   await launchApp();
   await openScreen(page, 'Settings');
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await getRadio(page, 'Dark').click();
   await openScreen(page, 'Albums');
   await getButton(page, 'Show as grid').click();
 
@@ -38,8 +36,8 @@ test('acceptance 12: a player too old for radio has no Radio section', async ({
 }) => {
   await launchApp({ profile: 'itunes10' });
   const sideBar = await showSideBar(page);
-  await expect(sideBar.getByRole('tab', { name: 'Playlists' })).toBeVisible();
-  await expect(sideBar.getByRole('tab', { name: 'Radio' })).toHaveCount(0);
+  await expect(getTab(sideBar, 'Playlists')).toBeVisible();
+  await expect(getTab(sideBar, 'Radio')).toHaveCount(0);
 });
 
 test('the order and the selected library persist across a restart', async ({ page, launchApp }) => {
@@ -47,7 +45,7 @@ test('the order and the selected library persist across a restart', async ({ pag
   await pickOption(page, 'Choose library', "Robin's Laptop");
   await expect(page.getByText('3 albums')).toBeVisible();
   await pickOption(page, 'Sort by', 'Date added');
-  await expect(page.getByText('Newest first')).toBeVisible();
+  await expect(getButton(page, 'Sort by, Date added')).toBeVisible();
 
   await page.reload();
 
@@ -61,7 +59,7 @@ test('an album shows its count, running time and discs', async ({ page, launchAp
   await pressLetter(page, 'L');
   await getRow(page, 'Live at the Boathouse').click();
   await expect(page.getByText(/^2011 · 9 songs · \d+ min$/)).toBeVisible();
-  await expect(page.getByRole('heading', { name: /^Disc/ })).toHaveText(['Disc 1', 'Disc 2']);
+  await expect(getHeading(page, /^Disc/)).toHaveText(['Disc 1', 'Disc 2']);
 });
 
 test('long titles that differ only at the end can be told apart', async ({ page, launchApp }) => {

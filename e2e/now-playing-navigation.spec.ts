@@ -1,11 +1,12 @@
-import { getButton, openScreen } from './support/actions';
+import { chooseAction, openScreen } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getSlider } from './support/locators';
 
 const getMiniPlayer = (page) => page.getByRole('region', { name: 'Mini player' });
 
 async function chooseMenuAction(page, name) {
   await getButton(page, 'More actions').click();
-  await getButton(page.getByRole('dialog'), name).click();
+  await chooseAction(page, name);
 }
 
 for (const [relation, name] of [
@@ -15,14 +16,14 @@ for (const [relation, name] of [
   test(`the ${relation} link opens its screen`, async ({ page, launchApp }) => {
     await launchApp();
     await page.getByRole('link', { name: `${relation}: ${name}` }).click();
-    await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+    await expect(getHeading(page, name).first()).toBeVisible();
   });
 }
 
 test('the menu leads to the album', async ({ page, launchApp }) => {
   await launchApp();
   await chooseMenuAction(page, 'Go to album');
-  await expect(page.getByRole('heading', { name: 'Low Tide Almanac' }).first()).toBeVisible();
+  await expect(getHeading(page, 'Low Tide Almanac').first()).toBeVisible();
 });
 
 for (const name of ['Speakers', 'Up Next']) {
@@ -30,14 +31,14 @@ for (const name of ['Speakers', 'Up Next']) {
     await launchApp();
     await expect(getButton(page, 'Pause')).toBeVisible();
     await getButton(page, name).click();
-    await expect(page.getByRole('heading', { name, exact: true }).first()).toBeVisible();
+    await expect(getHeading(page, name).first()).toBeVisible();
   });
 }
 
 test('Browse leads from an idle player to its albums', async ({ page, launchApp }) => {
   await launchApp({ profile: 'rhythmbox', album: null });
   await getButton(page, 'Browse').click();
-  await expect(page.getByRole('heading', { name: 'Albums', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Albums')).toBeVisible();
 });
 
 test('a tablet shows the next tracks and plays the one tapped @tablet', async ({
@@ -97,8 +98,8 @@ test('the mini player controls playback from another screen', async ({ page, lau
 
 test('a tap on the mini player leads to Now Playing', async ({ page, launchApp }) => {
   const player = await launchApp({ path: '/settings' });
-  await getButton(page, `Now Playing: ${player.getPlayback().title}`).click();
-  await expect(page.getByRole('slider', { name: 'Position' })).toBeVisible();
+  await getButton(page, `Now Playing: ${player.getPlayback().title}, The Paper Lanterns`).click();
+  await expect(getSlider(page, 'Position')).toBeVisible();
   await expect(getMiniPlayer(page)).toBeHidden();
 });
 

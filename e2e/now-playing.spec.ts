@@ -1,11 +1,10 @@
 import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
-import { dragPointer, getButton, getPoint, setNetworkType } from './support/actions';
+import { dragPointer, getPoint, setNetworkType } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getRadio, getSlider, getSwitch } from './support/locators';
 
-const getSeekBar = (page) => page.getByRole('slider', { name: 'Position' });
-const getSwitch = (page, name) => page.getByRole('switch', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+const getSeekBar = (page) => getSlider(page, 'Position');
 
 test('acceptance 4: the play/pause button pauses the player and changes state', async ({
   page,
@@ -41,8 +40,8 @@ for (const networkType of ['wifi', 'ethernet']) {
     const controls = [
       ...['Pause', 'Next', 'Previous', 'Repeat: off'].map((name) => getButton(page, name)),
       ...['Shuffle', 'Visualizer', 'Mute'].map((name) => getSwitch(page, name)),
-      page.getByRole('radio', { name: '3 stars' }),
-      page.getByRole('slider', { name: 'Volume' }),
+      getRadio(page, '3 stars'),
+      getSlider(page, 'Volume'),
       getSeekBar(page),
     ];
     await expect(page.getByText('Playing on Living Room iMac')).toBeVisible();
@@ -111,8 +110,8 @@ test('a star rates the track, and the same star clears the rating', async ({ pag
   const player = await launchApp();
   const { title } = player.getPlayback();
   player.setRating(title, 40);
-  await expect(page.getByRole('radio', { name: '2 stars' })).toBeChecked();
-  const fourthStar = page.getByRole('radio', { name: '4 stars' });
+  await expect(getRadio(page, '2 stars')).toBeChecked();
+  const fourthStar = getRadio(page, '4 stars');
 
   await fourthStar.click();
   await expect.poll(() => player.getRating(title)).toBe(80);

@@ -1,5 +1,6 @@
-import { getButton, readPairingCode } from './support/actions';
+import { readPairingCode } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 
 async function openPairing(page, home, playerOptions = {}) {
   const player = await home.startPlayer({ isPaired: false, ...playerOptions });
@@ -10,7 +11,7 @@ async function openPairing(page, home, playerOptions = {}) {
 }
 
 function expectNowPlaying(page, player) {
-  return expect(page.getByRole('heading', { name: player.getPlayback().title })).toBeVisible();
+  return expect(getHeading(page, player.getPlayback().title)).toBeVisible();
 }
 
 test('acceptance 2: typing the code saves the player and opens Now Playing', async ({
@@ -40,7 +41,7 @@ for (const [status, reason] of [
     player.playAlbum('Low Tide Almanac');
     player.revokePairings({ status });
     await home.openApp({ pairedPlayers: [player] });
-    await expect(page.getByRole('heading', { name: reason })).toBeVisible();
+    await expect(getHeading(page, reason)).toBeVisible();
 
     await player.enterPairingCode(await readPairingCode(page));
     await expectNowPlaying(page, player);
@@ -53,7 +54,7 @@ test('a pairing survives logins that are refused for a while', async ({ page, ho
   player.playAlbum('Low Tide Almanac');
   const removeFault = player.faults.replaceReply('/login', { status: 503 });
   await home.openApp({ pairedPlayers: [player] });
-  await expect(page.getByRole('heading', { name: 'Login refused' })).toBeVisible();
+  await expect(getHeading(page, 'Login refused')).toBeVisible();
   removeFault();
   await getButton(page, 'Try again').click();
   await expectNowPlaying(page, player);

@@ -2,8 +2,9 @@ import uniq from 'lodash/uniq';
 
 import { formatAddress } from '@/device/sockets';
 
-import { getButton, openScreen } from './support/actions';
+import { openScreen } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 
 const SCREEN_NAMES = ['Songs', 'Albums', 'Search', 'Up Next', 'Speakers', 'Players', 'Settings'];
 
@@ -16,7 +17,7 @@ async function visitScreens(page) {
     markup += await page.content();
   }
   await getButton(page, 'Connection help').click();
-  await expect(page.getByRole('heading', { name: 'All is well' })).toBeVisible();
+  await expect(getHeading(page, 'All is well')).toBeVisible();
   return markup + (await page.content());
 }
 

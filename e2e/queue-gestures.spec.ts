@@ -1,18 +1,18 @@
+import { getPoint, setNetworkType, startDrag } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { getButton, getDialog } from './support/locators';
 import {
   expectQueue,
   getCenterY,
   getHandle,
-  getRow,
+  getQueueRow,
   openQueue,
-  startDrag,
   swipeRow,
-} from './queue-actions';
-import { getButton, getPoint, setNetworkType } from './support/actions';
-import { expect, test } from './support/fixtures';
+} from './support/queue-actions';
 
 async function startHandleDrag(page, trackNumber, targetTrackNumber) {
   const from = await getPoint(getHandle(page, trackNumber));
-  await startDrag(page, from, { y: await getCenterY(getRow(page, targetTrackNumber)) });
+  await startDrag(page, from, { y: await getCenterY(getQueueRow(page, targetTrackNumber)) });
 }
 
 async function waitForScrollEnd(row) {
@@ -28,14 +28,14 @@ test('acceptance 6: dragging the third entry to the top reorders the player', as
   await startHandleDrag(page, 3, 1);
   await page.mouse.up();
   await expectQueue(page, player, [3, 1, 2]);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getDialog(page)).toBeHidden();
 });
 
 test('the other rows shift before the drop', async ({ page, home }) => {
   const player = await openQueue(home, 3);
-  const secondRowY = await getCenterY(getRow(page, 2));
+  const secondRowY = await getCenterY(getQueueRow(page, 2));
   await startHandleDrag(page, 3, 1);
-  await expect.poll(() => getCenterY(getRow(page, 1))).toBe(secondRowY);
+  await expect.poll(() => getCenterY(getQueueRow(page, 1))).toBe(secondRowY);
   expect(player.getRequests('playqueue-edit')).toEqual([]);
 });
 
@@ -50,8 +50,8 @@ test('a drag keeps its destination when the track ends before the drop', async (
 
 test('the artwork is a handle with the dragByArt setting', async ({ page, home }) => {
   const player = await openQueue(home, 3, { settings: { dragByArt: true } });
-  const from = await getPoint(getRow(page, 1), 0.1);
-  await startDrag(page, from, { y: await getCenterY(getRow(page, 3)) });
+  const from = await getPoint(getQueueRow(page, 1), 0.1);
+  await startDrag(page, from, { y: await getCenterY(getQueueRow(page, 3)) });
   await page.mouse.up();
   await expectQueue(page, player, [2, 3, 1]);
 });
@@ -63,8 +63,8 @@ test('a drag scrolls at both edges and outlasts the recycling of its cell', asyn
   const player = await openQueue(home, 60);
   await startDrag(page, await getPoint(getHandle(page, 1)), { y: page.viewportSize().height - 5 });
   await page.waitForFunction(() => document.body.innerText.includes('Track 30'));
-  await expect(getRow(page, 60)).toBeInViewport({ ratio: 1 });
-  await waitForScrollEnd(getRow(page, 60));
+  await expect(getQueueRow(page, 60)).toBeInViewport({ ratio: 1 });
+  await waitForScrollEnd(getQueueRow(page, 60));
   await page.mouse.up();
   await expect.poll(() => player.getQueueTitles().at(-1)).toBe('Track 1');
 
@@ -82,7 +82,7 @@ test('one Undo restores several swiped rows', async ({ page, home }) => {
   await expect(page.getByRole('alert')).toContainText('Removed 2 tracks');
   await getButton(page, 'Undo').click();
   await expectQueue(page, player, [1, 2, 3, 4, 5]);
-  await expect(getRow(page, 2)).toBeInViewport({ ratio: 0.9 });
+  await expect(getQueueRow(page, 2)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a short swipe neither removes nor plays the row', async ({ page, home }) => {
@@ -94,10 +94,10 @@ test('a short swipe neither removes nor plays the row', async ({ page, home }) =
 
 test('a swipe keeps its row when the track ends before the release', async ({ page, home }) => {
   const player = await openQueue(home, 4);
-  const from = await getPoint(getRow(page, 3), 0.8);
+  const from = await getPoint(getQueueRow(page, 3), 0.8);
   await startDrag(page, from, { x: from.x - 160 });
   player.endTrack();
-  await expect(getRow(page, 1)).toBeHidden();
+  await expect(getQueueRow(page, 1)).toBeHidden();
   await page.mouse.up();
   await expectQueue(page, player, [2, 4]);
 });
@@ -107,7 +107,7 @@ test('a swiped row returns when the player refuses', async ({ page, home }) => {
   player.faults.replaceReply('command=remove', { status: 500 });
   await swipeRow(page, 1);
   await expect(page.getByRole('alert')).toContainText('The player couldn’t do that.');
-  await expect(getRow(page, 1)).toBeInViewport({ ratio: 0.9 });
+  await expect(getQueueRow(page, 1)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('the rows stay listed and are disabled while offline', async ({ page, home }) => {
@@ -115,7 +115,7 @@ test('the rows stay listed and are disabled while offline', async ({ page, home 
   await expect(getHandle(page, 1)).toBeEnabled();
   await setNetworkType(page, 'none');
   await expect(getHandle(page, 1)).toBeDisabled();
-  await expect(getRow(page, 1)).toBeDisabled();
+  await expect(getQueueRow(page, 1)).toBeDisabled();
 });
 
 test.describe('with touch input', () => {
@@ -140,8 +140,8 @@ test.describe('with touch input', () => {
 
   test('the artwork scrolls the list under its sticky label', async ({ page, home }) => {
     const player = await openQueue(home, 30);
-    await dragFinger(page, await getPoint(getRow(page, 6), 0.1), -400);
-    await expect(getRow(page, 1)).not.toBeInViewport();
+    await dragFinger(page, await getPoint(getQueueRow(page, 6), 0.1), -400);
+    await expect(getQueueRow(page, 1)).not.toBeInViewport();
     await expect(page.getByText('30 tracks').last()).toBeInViewport();
     expect(player.getRequests('playqueue-edit')).toEqual([]);
   });

@@ -1,6 +1,6 @@
-import { expectQueue, getHandle, getRow, openQueue } from './queue-actions';
-import { getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getSwitch } from './support/locators';
+import { expectQueue, getHandle, getQueueRow, openQueue } from './support/queue-actions';
 
 async function openQueueWithSections(home) {
   const player = await openQueue(home, 3);
@@ -12,7 +12,7 @@ test('Undo after a jump restores the track and its position', async ({ page, hom
   const player = await openQueue(home, 4);
   player.pause();
   player.seek(47_000);
-  await getRow(page, 3).click();
+  await getQueueRow(page, 3).click();
   await expectQueue(page, player, [4]);
   await getButton(page, 'Undo').click();
   await expectQueue(page, player, [1, 2, 3, 4]);
@@ -24,7 +24,7 @@ test('Undo after a jump restores the track and its position', async ({ page, hom
 test('the page menu restores a cleared queue', async ({ page, home }) => {
   const player = await openQueue(home, 3);
   await getButton(page, 'Clear').click();
-  await expect(page.getByRole('heading', { name: 'Nothing queued' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing queued')).toBeVisible();
   await expectQueue(page, player, []);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Put back removed tracks').click();
@@ -59,10 +59,10 @@ test('a section is removed as a whole', async ({ page, home }) => {
 
 test('the history follows track changes and replays a track', async ({ page, home }) => {
   const player = await openQueue(home, 3);
-  await page.getByRole('switch', { name: 'History' }).click();
-  await expect(page.getByRole('heading', { name: 'Nothing played yet' })).toBeVisible();
+  await getSwitch(page, 'History').click();
+  await expect(getHeading(page, 'Nothing played yet')).toBeVisible();
   player.endTrack();
-  await getRow(page, 0).click();
+  await getQueueRow(page, 0).click();
   await expect.poll(() => player.getPlayback().title).toBe('Track 0');
   expect(player.getQueueTitles()).toEqual(['Track 2', 'Track 3']);
 });
@@ -70,10 +70,10 @@ test('the history follows track changes and replays a track', async ({ page, hom
 test('scrolling loads the rest of a long queue', async ({ page, home }) => {
   await openQueue(home, 1100);
   await expect(page.getByText('1,000+ tracks')).toBeVisible();
-  await getRow(page, 1).hover();
+  await getQueueRow(page, 1).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 100_000);
-    await expect(getRow(page, 1100)).toBeInViewport({ timeout: 500 });
+    await expect(getQueueRow(page, 1100)).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 
@@ -81,7 +81,7 @@ test('a failed read offers Retry', async ({ page, home }) => {
   const player = await openQueue(home, 2);
   const removeFault = player.faults.replaceReply('playqueue-contents', { status: 500 });
   player.endTrack();
-  await expect(page.getByRole('heading', { name: 'Couldn’t load this' })).toBeVisible();
+  await expect(getHeading(page, 'Couldn’t load this')).toBeVisible();
   removeFault();
   await getButton(page, 'Retry').click();
   await expectQueue(page, player, [2]);
@@ -90,15 +90,15 @@ test('a failed read offers Retry', async ({ page, home }) => {
 test('a stopped OwnTone lists its queue again after Play', async ({ page, home }) => {
   const player = await openQueue(home, 2, { profile: 'owntone' });
   player.stopPlayback();
-  await expect(page.getByRole('heading', { name: 'Playback is stopped' })).toBeVisible();
+  await expect(getHeading(page, 'Playback is stopped')).toBeVisible();
   await getButton(page.getByRole('main'), 'Play').click();
   await expectQueue(page, player, [1, 2]);
 });
 
 test('the play queue jumps, and offers no move or remove', async ({ page, home }) => {
   const player = await openQueue(home, 3, { profile: 'monkeytunes' });
-  await expect(page.getByRole('heading', { name: 'Play queue' })).toBeVisible();
-  await getRow(page, 2).click();
+  await expect(getHeading(page, 'Play queue')).toBeVisible();
+  await getQueueRow(page, 2).click();
   await expectQueue(page, player, [3]);
   await expect(getHandle(page, 3)).toBeHidden();
 });
@@ -106,7 +106,7 @@ test('the play queue jumps, and offers no move or remove', async ({ page, home }
 test('Undo restores a cleared play queue with its track', async ({ page, home }) => {
   const player = await openQueue(home, 3, { profile: 'monkeytunes' });
   await getButton(page, 'Clear').click();
-  await expect(page.getByRole('heading', { name: 'Nothing queued' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing queued')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expectQueue(page, player, [1, 2, 3]);
   expect(player.getPlayback().title).toBe('Track 0');

@@ -1,8 +1,9 @@
 import { SCREEN_SIZES } from '@dev/preview/screen-sizes';
 
-import { getHeading, getRow, getSearchField, scrollList } from './library-actions';
-import { getButton, openScreen } from './support/actions';
+import { openScreen } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { scrollList } from './support/library-actions';
+import { getButton, getHeading, getRow, getSearchField } from './support/locators';
 
 const KEYBOARD_HEIGHT = 290;
 

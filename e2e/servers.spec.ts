@@ -1,12 +1,12 @@
 import range from 'lodash/range';
 
-import { getButton, getVisibleText, openScreen, readPairingCode } from './support/actions';
+import { openScreen, readPairingCode, submitDialogText } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getDialog, getHeading, getVisibleText } from './support/locators';
 
 async function submitAddress(page, typedText) {
   await getButton(page, 'Add by address').click();
-  await page.getByRole('textbox', { name: 'Address' }).fill(typedText);
-  await getButton(page, 'Connect').click();
+  await submitDialogText(page, typedText);
 }
 
 test('acceptance 1: an empty start shows the empty state and Rescan', async ({ page, home }) => {
@@ -24,7 +24,7 @@ test('tapping a saved player connects and opens Now Playing', async ({ page, hom
   study.playAlbum('Low Tide Almanac');
   await home.openApp({ pairedPlayers: [study, await home.startPlayer()], path: '/servers' });
   await page.getByRole('button', { name: /^Study/ }).click();
-  await expect(page.getByRole('heading', { name: study.getPlayback().title })).toBeVisible();
+  await expect(getHeading(page, study.getPlayback().title)).toBeVisible();
   expect(study.getSessionCount()).toBe(1);
 });
 
@@ -43,7 +43,7 @@ test('forgetting a player deletes its pairing GUID', async ({ page, launchApp })
   const player = await launchApp({ path: '/servers' });
   await getButton(page, 'More actions for Living Room iMac').click();
   await getButton(page, 'Forget').click();
-  await getButton(page.getByRole('dialog', { name: 'Forget Living Room iMac?' }), 'Forget').click();
+  await getButton(getDialog(page, 'Forget Living Room iMac?'), 'Forget').click();
   await expect(getButton(page, 'Living Room iMac, Tap to pair')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(player.pairingGuid);
 });
@@ -81,7 +81,7 @@ test('the eleventh pairing asks which player to forget', async ({ page, home }) 
 
 test('an unknown link leads to Now Playing', async ({ page, launchApp }) => {
   const player = await launchApp({ path: '/now-playing' });
-  await expect(page.getByRole('heading', { name: player.getPlayback().title })).toBeVisible();
+  await expect(getHeading(page, player.getPlayback().title)).toBeVisible();
 });
 
 test('About says that the phone plays no audio', async ({ page, home }) => {

@@ -1,5 +1,13 @@
-import { dragPointer, getButton, getPoint, openScreen, setNetworkType } from './support/actions';
+import {
+  chooseRowAction,
+  dragPointer,
+  getPoint,
+  openScreen,
+  setNetworkType,
+  submitDialogText,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getButton, getCheckbox, getRow, getSlider, getSwitch } from './support/locators';
 
 const speakers = [
   { name: 'Computer', isActive: true, level: 60 },
@@ -8,9 +16,6 @@ const speakers = [
   { name: 'Den TV', level: 20, isTvBox: true },
 ];
 const SPEAKERS_SCREEN = { speakers, path: '/speakers' };
-
-const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
-const getSlider = (page, name) => page.getByRole('slider', { name, exact: true });
 
 async function dragSlider(page, name, fromFraction, toFraction) {
   const slider = getSlider(page, name);
@@ -33,14 +38,9 @@ async function saveCap(page, cap) {
   await getButton(page, 'Save').click();
 }
 
-async function submitSceneName(page, name) {
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await getButton(page, 'Save').click();
-}
-
 async function saveScene(page, name) {
   await page.getByRole('button', { name: 'Save as a scene' }).click();
-  await submitSceneName(page, name);
+  await submitDialogText(page, name);
 }
 
 test('acceptance 7: unchecking one of two speakers leaves the other active', async ({
@@ -104,7 +104,7 @@ test('a drag down never raises a volume that was lowered on the computer', async
 
 test('unmuting restores every speaker', async ({ page, launchApp }) => {
   const player = await launchApp(SPEAKERS_SCREEN);
-  await page.getByRole('switch', { name: 'Mute' }).click();
+  await getSwitch(page, 'Mute').click();
   await pollLevels(player).toEqual({ Computer: 0, Kitchen: 0 });
   await page.getByRole('switch', { name: 'Mute', checked: true }).click();
   await pollLevels(player).toEqual({ Computer: 60, Kitchen: 30 });
@@ -119,7 +119,7 @@ test('a level that changes on the computer appears', async ({ page, launchApp })
 
 test('a limit survives a restart and stops the master slider', async ({ page, launchApp }) => {
   const player = await launchApp(SPEAKERS_SCREEN);
-  await getButton(page, 'Volume limit for Kitchen').click();
+  await chooseRowAction(page, 'Kitchen', 'Volume limit');
   await saveCap(page, 40);
   await page.reload();
   await expect(getCheckbox(page, 'Kitchen, Limited to 40')).toBeVisible();
@@ -128,6 +128,16 @@ test('a limit survives a restart and stops the master slider', async ({ page, la
   await pollLevels(player).toEqual({ Computer: 80, Kitchen: 40 });
   await expect(getCheckbox(page, 'Kitchen, Limit of 40 reached')).toBeVisible();
   expect(Math.max(...player.speakerLog.map(([, kitchen]) => kitchen.level))).toBe(40);
+});
+
+test('removing a limit lets the speaker go past it', async ({ page, launchApp }) => {
+  const player = await launchApp(SPEAKERS_SCREEN);
+  await chooseRowAction(page, 'Kitchen', 'Volume limit');
+  await saveCap(page, 30);
+  await chooseRowAction(page, 'Kitchen', 'Remove limit');
+  await expect(getCheckbox(page, 'Kitchen')).toHaveAccessibleName('Kitchen');
+  await getSlider(page, 'Kitchen volume').press('ArrowRight');
+  await pollLevels(player).toEqual({ Computer: 60, Kitchen: 35 });
 });
 
 test('a player with one fixed speaker offers a limit', async ({ page, launchApp }) => {
@@ -179,9 +189,9 @@ test('one tap recalls a scene and marks it as current', async ({ page, launchApp
   await dragSlider(page, 'Kitchen volume', 0.9, 0.1);
   await pollLevels(player).toEqual({ Kitchen: 0, Bedroom: 45 });
 
-  await getButton(page, 'Dinner').click();
+  await getRow(page, 'Dinner').click();
   await pollLevels(player).toEqual({ Computer: 60, Kitchen: 30 });
-  await expect(getButton(page, 'Dinner, current scene')).toBeVisible();
+  await expect(getButton(page, 'Dinner, 2 speakers, current scene')).toBeVisible();
 });
 
 test('renaming a scene refuses a name that is taken', async ({ page, launchApp }) => {
@@ -190,10 +200,10 @@ test('renaming a scene refuses a name that is taken', async ({ page, launchApp }
   await saveScene(page, 'Party');
   await getButton(page, 'More actions for Party').click();
   await getButton(page, 'Rename').click();
-  await submitSceneName(page, ' dinner');
+  await submitDialogText(page, ' dinner');
   await expect(page.getByText('You already have a scene called “Dinner”.')).toBeVisible();
 
-  await submitSceneName(page, 'Brunch');
+  await submitDialogText(page, 'Brunch');
   await expect(getButton(page, 'More actions for Brunch')).toBeVisible();
 });
 

@@ -14,7 +14,9 @@ import {
   stopPlayback,
   typePairingCode,
 } from './rhythmbox';
-import { getButton, openScreen, readPairingCode } from '../support/actions';
+
+import { openScreen, readPairingCode } from '../support/actions';
+import { getButton } from '../support/locators';
 
 let discovery, server;
 

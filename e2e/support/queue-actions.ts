@@ -1,10 +1,11 @@
 import { createLibrary } from '@dev/fake-player/library/create-library';
 
-import { dragPointer, getButton, getPoint } from './support/actions';
-import { expect } from './support/fixtures';
+import { dragPointer, getPoint } from './actions';
+import { expect } from './fixtures';
+import { getButton } from './locators';
 
 export const toTitle = (trackNumber) => `Track ${trackNumber}`;
-export const getRow = (page, trackNumber) =>
+export const getQueueRow = (page, trackNumber) =>
   page.getByRole('button', { name: new RegExp(`^${toTitle(trackNumber)}, .* · `) });
 export const getHandle = (page, trackNumber) =>
   getButton(page, `Move or remove ${toTitle(trackNumber)}`);
@@ -21,7 +22,7 @@ export async function openQueue(home, rowCount, { profile, settings } = {}) {
 
 /** In screen order, which differs from the document order of recycled cells. */
 function listDisplayedTitles(page) {
-  return getRow(page, '\\d+').evaluateAll((rows) =>
+  return getQueueRow(page, '\\d+').evaluateAll((rows) =>
     rows
       .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
       .map((row) => row.getAttribute('aria-label').split(',')[0]),
@@ -40,14 +41,7 @@ export async function getCenterY(locator) {
   return y + height / 2;
 }
 
-/** Leaves the pointer pressed. */
-export async function startDrag(page, from, to) {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x ?? from.x, to.y ?? from.y, { steps: 12 });
-}
-
 export async function swipeRow(page, trackNumber, distance = 160) {
-  const from = await getPoint(getRow(page, trackNumber), 0.8);
-  await dragPointer(page, from, { ...from, x: from.x - distance });
+  const from = await getPoint(getQueueRow(page, trackNumber), 0.8);
+  await dragPointer(page, from, { x: from.x - distance });
 }

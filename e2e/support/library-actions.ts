@@ -1,23 +1,7 @@
-import escapeRegExp from 'lodash/escapeRegExp';
-
 import { INDEX_LETTERS } from '@/text/sort-key';
 
-import { getButton } from './support/actions';
-import { expect } from './support/fixtures';
-
-/** The row or card whose title is `title`. */
-export function getRow(page, title) {
-  const name = new RegExp(`^${escapeRegExp(title)}(,|$)`);
-  return page.getByRole('main').getByRole('button', { name }).first();
-}
-
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function getSearchField(page) {
-  return page.getByRole('searchbox', { name: 'Search the library' });
-}
+import { expect } from './fixtures';
+import { getRadio, getRow, getSlider } from './locators';
 
 /** The titles of the rows whose centre is on screen, from top to bottom. */
 export function listVisibleTitles(page) {
@@ -33,7 +17,7 @@ export function listVisibleTitles(page) {
 }
 
 export async function getLetterPoint(page, letter) {
-  const rail = page.getByRole('slider', { name: 'Jump to letter' });
+  const rail = getSlider(page, 'Jump to letter');
   await rail.getByText('A', { exact: true }).hover();
   const { x, y, width, height } = await rail.boundingBox();
   const fraction = (INDEX_LETTERS.indexOf(letter) + 0.5) / INDEX_LETTERS.length;
@@ -52,13 +36,8 @@ export async function scrollList(page, distancePx) {
 }
 
 export async function pickOption(page, pickerLabel, optionLabel) {
-  await getButton(page, pickerLabel).click();
-  await page.getByRole('radio', { name: optionLabel }).click();
-}
-
-export async function chooseRowAction(page, title, actionLabel) {
-  await getButton(page, `More actions for ${title}`).click();
-  await getButton(page.getByRole('dialog'), actionLabel).click();
+  await getRow(page, pickerLabel).click();
+  await getRadio(page, optionLabel).click();
 }
 
 /** Returns the visible titles once they have settled and the first matches `pattern`. */
