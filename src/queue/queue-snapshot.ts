@@ -34,7 +34,7 @@ function advanceContents(contents: QueueContents | null, nowPlaying: NowPlaying)
 function getLoadedTarget(nowPlaying: NowPlaying, lastStation: MediaItem | null): PlayTarget | null {
   const { itemId, libraryId, title } = nowPlaying;
   if (itemId !== null && libraryId !== null) return toItemList([{ libraryId, itemId }]);
-  return lastStation?.title === title ? { type: 'item', item: lastStation } : null;
+  return lastStation && lastStation.title === title ? { type: 'item', item: lastStation } : null;
 }
 
 /** `nowPlaying` may be newer than `contents`. Returns null when no track is known by its id. */
