@@ -33,7 +33,7 @@ export function createServerMixer(options: ServerMixerOptions) {
   let mix: Mix | null = null;
   let failures: SpeakerFailure[] = [];
   let loadError: unknown = null;
-  /** False while `mix` predates the connection: what changed in between is no dropout. */
+  /** False while `mix` predates the connection or a failed request: a change since is no dropout. */
   let isMixLive = false;
   let isDisposed = false;
 
@@ -68,6 +68,7 @@ export function createServerMixer(options: ServerMixerOptions) {
       if (dropouts.length > 0) options.onDropouts(dropouts);
     },
     onError(error) {
+      isMixLive = false;
       loadError = error;
       onStateChange();
     },

@@ -92,3 +92,11 @@ test('a speaker that was switched off while the app was closed is no dropout', a
   await app.refreshSpeakers();
   expect(app.noticeMessages).toEqual([]);
 });
+
+test('a speaker that was switched off with a lost reply is no dropout', async () => {
+  const app = await startSpeakersApp();
+  app.player.faults.dropReply('setspeakers');
+  await app.setActive('Kitchen', false);
+  await app.refreshSpeakers();
+  expect([app.getLevels(), app.getState().failures]).toEqual([{ Computer: 60 }, []]);
+});
