@@ -27,6 +27,17 @@ it('advertises again after a wrong code, so that OwnTone can try again', async (
   expect(await player.enterPairingCode(code)).toBe('paired');
 });
 
+it('logs in with the new GUID after the connected server is paired again', async () => {
+  const { player, serverId, services, startPairing } = await startTestApp();
+  player.revokePairings({ keepsSessions: true });
+  await player.enterPairingCode(await startPairing());
+  await waitForPairing(services, { type: 'paired', serverId });
+
+  player.faults.expireSessions();
+  await services.speakers.setMasterVolume(17);
+  expect(player.getPlayback().volume).toBe(17);
+});
+
 it('keeps its instance name across a restart', async () => {
   const { device, restartApp, startPairing } = await startTestApp({ isPaired: false });
   await startPairing();
