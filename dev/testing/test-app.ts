@@ -71,6 +71,10 @@ export async function startTestApp({ beforeLaunch, ...options }: TestAppOptions 
     return services.session.store.getState();
   }
 
+  function getNotice() {
+    return services.notices.store.getState().notice;
+  }
+
   function waitForSession(expected: Partial<Record<keyof SessionState, unknown>>) {
     return waitUntil(() => expect(getSessionState()).toMatchObject(expected));
   }
@@ -96,6 +100,9 @@ export async function startTestApp({ beforeLaunch, ...options }: TestAppOptions 
     /** Every session problem that has been shown, across restarts. */
     problemTypes,
     getSessionState,
+    getNotice,
+    /** Resolves once the action has finished. */
+    pressNoticeAction: () => waitForPromise(Promise.resolve(getNotice().action.onPress())),
     /** Waits until the session's state matches `expected`, as in `toMatchObject`. */
     waitForSession,
     waitForProblem: (type: SessionProblem['type']) => waitForSession({ problem: { type } }),

@@ -28,7 +28,7 @@ const ACTIONS = {
   deleteScenes: ({ services: { speakers } }) =>
     speakers.store.getState().scenes.forEach(speakers.deleteScene),
   clearQueue: ({ services }) => services.queue.clearQueue(),
-  pressNoticeAction: ({ services }) => services.notices.store.getState().notice?.action?.onPress(),
+  pressNoticeAction: ({ getNotice }) => getNotice()?.action?.onPress(),
   startTimedSleep: ({ services }) =>
     services.sleepCountdown.startCountdown({ type: 'time', pauseAtMs: Date.now() + 20_000 }),
   startTrackSleep: ({ services }) => services.sleepCountdown.startCountdown({ type: 'endOfTrack' }),

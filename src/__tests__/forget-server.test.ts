@@ -34,9 +34,9 @@ it('deletes the quarantined copy of a damaged pairing', async () => {
 
 it('stores nothing for an Undo that is pressed afterwards', async () => {
   const app = await startUsedApp();
-  const { notices, servers, speakers } = app.services;
+  const { servers, speakers } = app.services;
   speakers.deleteScene(speakers.store.getState().scenes[0]);
-  const { action } = notices.store.getState().notice;
+  const { action } = app.getNotice();
 
   servers.forgetServer(app.serverId);
   await jest.advanceTimersByTimeAsync(1000);

@@ -193,11 +193,11 @@ describe('after the app was killed during the fade', () => {
 
   test('a player that is still playing gets louder only when the user asks', async () => {
     const { app, player } = await startFadingApp();
-    const { notices } = await app.restartApp();
-    const { action } = await waitUntil(() => notices.store.getState().notice);
+    await app.restartApp();
+    await waitUntil(app.getNotice);
     expect(player.getPlayback().volume).toBeLessThan(45);
 
-    await waitForPromise(action.onPress());
+    await app.pressNoticeAction();
     expect(player.getPlayback()).toMatchObject({ state: 'playing', volume: 70 });
   });
 

@@ -23,11 +23,10 @@ export async function startQueueApp(profile, titles, { isObserved = true, ...opt
     ...options,
   });
   const { player } = app;
-  const { queue, notices } = app.services;
+  const { queue } = app.services;
   const getContents = () => getDisplayedContents(queue.store.getState());
   const getRows = () => getContents().rows;
   const getDisplayedTitles = () => getRows().reduce((text, { title }) => text + title, '');
-  const getNotice = () => notices.store.getState().notice;
   const getItemRef = (title) => ({
     libraryId: player.locateTrack(title).database.id,
     id: String(player.getTrack(title).id),
@@ -44,7 +43,6 @@ export async function startQueueApp(profile, titles, { isObserved = true, ...opt
     getContents,
     getRows,
     getDisplayedTitles,
-    getNotice,
     getItemRef,
     flushRequests,
     getSections: () => groupBySection(getContents()),
@@ -57,7 +55,6 @@ export async function startQueueApp(profile, titles, { isObserved = true, ...opt
         target: { type: 'itemList', items: [...newTitles].map(getItemRef) },
         mode,
       }),
-    pressNoticeAction: () => waitForPromise(getNotice().action.onPress()),
 
     /** Runs `changeQueue` after the app has read the queue and before its command is handled. */
     async raceCommand(startCommand, changeQueue) {

@@ -104,7 +104,7 @@ test.each(['updateScene', 'deleteScene'])('Undo reverts %s', async (command) => 
   const scene = app.getScene('Dinner');
   app.services.speakers[command](scene);
   expect(app.getState().scenes).not.toEqual([scene]);
-  app.pressNoticeAction();
+  await app.pressNoticeAction();
   expect(app.getState().scenes).toEqual([scene]);
 });
 
@@ -113,7 +113,7 @@ test('Undo after a server switch restores the scene to its own server', async ()
   const second = await app.addPairedPlayer();
   app.services.speakers.deleteScene(app.getScene('Dinner'));
   app.services.session.connect(second.serverId);
-  app.pressNoticeAction();
+  await app.pressNoticeAction();
   expect(getSceneNames(app)).toEqual([]);
   app.services.session.connect(app.serverId);
   expect(getSceneNames(app)).toEqual(['Dinner']);

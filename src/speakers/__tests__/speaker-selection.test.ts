@@ -59,7 +59,7 @@ test('Retry switches a failed speaker on and clears its failure', async () => {
   app.player.setSpeakerFailure('Bedroom', 'refuses');
   await app.setActive('Bedroom', true);
   app.player.setSpeakerFailure('Bedroom', null);
-  app.pressNoticeAction();
+  await app.pressNoticeAction();
   await waitUntil(() => expect(app.getState().failures).toEqual([]));
   expect(app.getLevels().Bedroom).toBe(45);
 });
@@ -74,7 +74,7 @@ test('Retry says that a speaker is still unavailable', async () => {
   const app = await startSpeakersApp();
   app.player.removeSpeaker('Kitchen');
   await app.refreshSpeakers();
-  app.pressNoticeAction();
+  await app.pressNoticeAction();
   await waitUntil(() => expect(app.noticeMessages.at(-1)).toBe('Kitchen isn’t available.'));
 });
 

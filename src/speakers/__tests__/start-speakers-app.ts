@@ -35,7 +35,6 @@ export async function startSpeakersApp(options = {}) {
       player.speakerLog.length = 0;
       player.requests.length = 0;
     },
-    pressNoticeAction: () => app.services.notices.store.getState().notice.action.onPress(),
     refreshSpeakers: () => runCommand('refreshSpeakers'),
     setMaster: (volume) => runCommand('setMasterVolume', volume),
     stepMaster: (direction) => runCommand('stepMasterVolume', direction),
