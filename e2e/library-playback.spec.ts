@@ -63,11 +63,11 @@ for (const profile of ['itunes12', 'itunes10']) {
   }
 }
 
-test('Shuffle All works while the list is still loading', async ({ page, launchApp }) => {
+test('Shuffle all works while the list is still loading', async ({ page, launchApp }) => {
   const player = await launchApp({ album: null });
   player.faults.stall('index=0-199');
   await openScreen(page, 'Songs');
-  await getButton(page, 'Shuffle All').click();
+  await getButton(page, 'Shuffle all').click();
   await waitForPlayback(player, { shuffle: true });
   expect(await listVisibleTitles(page)).toEqual([]);
 });

@@ -140,9 +140,9 @@ test('Play starts music on an idle Rhythmbox', async ({ page, launchApp }) => {
   await expect(getHeading(page, player.getPlayback().title)).toBeVisible();
 });
 
-test('Shuffle All starts music on an idle player', async ({ page, launchApp }) => {
+test('Shuffle all starts music on an idle player', async ({ page, launchApp }) => {
   const player = await launchApp({ album: null });
-  await getButton(page, 'Shuffle All').click();
+  await getButton(page, 'Shuffle all').click();
   await expect.poll(player.getPlayback).toMatchObject({ state: 'playing', shuffle: true });
 });
 

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
 import type { IconName } from './icon';
 import { type DiscTone, IconDisc } from './icon-disc';
 import { ThemedText } from './themed-text';
+
+/** On a phone on its side, the icon would push the text and buttons out of view. */
+const MIN_WINDOW_HEIGHT_WITH_ICON = 520;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,9 +20,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone = 'selected', title, hint, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasIcon = height / fontScale >= MIN_WINDOW_HEIGHT_WITH_ICON;
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={96} />
+      {hasIcon && <IconDisc icon={icon} tone={tone} size={96} />}
       <View style={styles.texts}>
         <ThemedText role="heading" variant="headline" style={styles.centeredText}>
           {title}

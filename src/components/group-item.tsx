@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ICON_SIZES, SPACING } from '@/theme/tokens';
 
+import { useGroupLayout } from './group';
 import { Icon, type IconName } from './icon';
 import { type DiscTone, IconDisc } from './icon-disc';
 import { ThemedText } from './themed-text';
@@ -29,9 +30,10 @@ export function GroupItem({
   style,
   ...touchableProps
 }: GroupItemProps) {
+  const { hasIcons } = useGroupLayout();
   const content = (
     <>
-      <IconDisc icon={icon} tone={iconTone} />
+      {hasIcons && <IconDisc icon={icon} tone={iconTone} />}
       <View style={styles.texts}>
         <ThemedText variant="title">{title}</ThemedText>
         {caption ? <ThemedText color="onSurfaceVariant">{caption}</ThemedText> : null}

@@ -1,17 +1,27 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme-provider';
+import { SPACING } from '@/theme/tokens';
 
 import { SectionLabel } from './section-label';
 
-/** Where an item's text starts, after its icon. */
-export const GROUP_TEXT_INSET = 64;
+const MAX_FONT_SCALE_WITH_ICONS = 1.5;
+
+/** Under large text, the items' decorative icons give up their width to the words. */
+export function useGroupLayout() {
+  const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
+  return { hasIcons, textInset: hasIcons ? 64 : SPACING.md };
+}
 
 /** One tonal container with a divider between its direct children. */
 export function Group({ title, children }: { title?: string; children: ReactNode }) {
   const { containerStyle } = useTheme();
-  const dividerStyle = [styles.divider, { backgroundColor: containerStyle.borderColor }];
+  const { textInset } = useGroupLayout();
+  const dividerStyle = [
+    styles.divider,
+    { marginLeft: textInset, backgroundColor: containerStyle.borderColor },
+  ];
   const items = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -30,5 +40,5 @@ export function Group({ title, children }: { title?: string; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  divider: { height: StyleSheet.hairlineWidth, marginLeft: GROUP_TEXT_INSET },
+  divider: { height: StyleSheet.hairlineWidth },
 });

@@ -15,14 +15,20 @@ export function ScrollPage({
       <View style={styles.column}>
         <PageHeader {...headerProps} />
       </View>
-      <ScrollView
-        // A dialog that a child opens is inside this view, and its buttons need the first tap.
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content]}
-      >
-        {children}
-      </ScrollView>
+      <ScrollColumn>{children}</ScrollColumn>
     </>
+  );
+}
+
+export function ScrollColumn({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      // A dialog that a child opens is inside this view, and its buttons need the first tap.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.column, styles.content]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 

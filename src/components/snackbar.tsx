@@ -3,11 +3,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useNotices } from '@/notices/notices-provider';
-import { useTheme } from '@/theme/theme-provider';
-import { CORNERS, PAGE_GUTTER, SPACING } from '@/theme/tokens';
+import { PAGE_GUTTER, SPACING } from '@/theme/tokens';
 
-import { ThemedText } from './themed-text';
-import { Touchable } from './touchable';
+import { MessageBar } from './message-bar';
 import { useIsForeground } from './use-visibility';
 
 const DISPLAY_MS = 4000;
@@ -15,7 +13,6 @@ const DISPLAY_WITH_ACTION_MS = 8000;
 
 /** Shows the current notice at the bottom of its parent. */
 export function Snackbar() {
-  const { colors } = useTheme();
   const { store, dismissNotice } = useNotices();
   const notice = useStore(store, (state) => state.notice);
   const isForeground = useIsForeground();
@@ -32,27 +29,14 @@ export function Snackbar() {
   if (!notice) return null;
   const { message, action } = notice;
 
+  const pressAction = () => {
+    dismissNotice(notice);
+    action?.onPress();
+  };
+
   return (
     <View style={styles.anchor}>
-      <View role="alert" style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
-        <ThemedText color="inverseOnSurface" style={styles.message}>
-          {message}
-        </ThemedText>
-        {action && (
-          <Touchable
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              dismissNotice(notice);
-              action.onPress();
-            }}
-          >
-            <ThemedText variant="denseTitle" color="inversePrimary">
-              {action.label}
-            </ThemedText>
-          </Touchable>
-        )}
-      </View>
+      <MessageBar message={message} action={action && { ...action, onPress: pressAction }} />
     </View>
   );
 }
@@ -63,20 +47,6 @@ const styles = StyleSheet.create({
     left: PAGE_GUTTER,
     right: PAGE_GUTTER,
     bottom: SPACING.sm,
-    alignItems: 'center',
     pointerEvents: 'box-none',
-  },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '100%',
-    maxWidth: 520,
-    borderRadius: CORNERS.artwork,
-  },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
-  action: {
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    borderRadius: CORNERS.artwork,
   },
 });

@@ -22,7 +22,7 @@ export function PermissionDeniedDialog({ setting, onClose }: PermissionDeniedDia
     <Dialog
       title={t(`glance.permissionDenied.${setting}.title`)}
       message={t(`glance.permissionDenied.${setting}.message`)}
-      confirmLabel={t('glance.permissionDenied.openSettings')}
+      confirmLabel={t('common.openSettings')}
       cancelLabel={t('common.ok')}
       onConfirm={openAppSettings}
       onClose={onClose}

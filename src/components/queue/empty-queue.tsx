@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { ScrollColumn } from '@/components/scroll-page';
 import { openTopLevelScreen } from '@/navigation/navigate';
 import { usePlayback } from '@/playback/playback-provider';
 import { useSessionState } from '@/session/session-provider';
 
 import { CurrentTrack } from './current-track';
-import { queueStyles } from './queue-metrics';
 
 /** `isHidden`: the player has a queue, but lists none of it while stopped. */
 export function EmptyQueue({ isHidden }: { isHidden: boolean }) {
@@ -17,8 +17,8 @@ export function EmptyQueue({ isHidden }: { isHidden: boolean }) {
   const isEnabled = useSessionState((state) => state.areControlsEnabled);
 
   return (
-    <ScrollView contentContainerStyle={[queueStyles.column, styles.content]}>
-      <View style={queueStyles.rowCell}>
+    <ScrollColumn>
+      <View>
         <CurrentTrack />
       </View>
       {isHidden ? (
@@ -44,8 +44,6 @@ export function EmptyQueue({ isHidden }: { isHidden: boolean }) {
           />
         </EmptyState>
       )}
-    </ScrollView>
+    </ScrollColumn>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/empty-state';
 import { useMediaActions } from '@/components/library/use-media-actions';
 import { MoreButton } from '@/components/more-button';
 import { PendingState } from '@/components/pending-state';
+import { ScrollColumn } from '@/components/scroll-page';
 import { getTrackKey } from '@/player/now-playing';
 import { type QueueRow, toItemList } from '@/queue/queue-contents';
 import { useQueue } from '@/queue/queue-provider';
@@ -33,14 +34,22 @@ export function PlayedTrackList() {
     if (isEnabled) void playedTracks.loadRows();
   }, [playedTracks, isEnabled, trackKey]);
 
-  if (!rows || error) return <PendingState error={error} onRetry={playedTracks.loadRows} />;
+  if (!rows || error) {
+    return (
+      <ScrollColumn>
+        <PendingState error={error} onRetry={playedTracks.loadRows} />
+      </ScrollColumn>
+    );
+  }
   if (rows.length === 0) {
     return (
-      <EmptyState
-        icon="time-outline"
-        title={t('queue.history.emptyTitle')}
-        hint={t('queue.history.emptyHint')}
-      />
+      <ScrollColumn>
+        <EmptyState
+          icon="time-outline"
+          title={t('queue.history.emptyTitle')}
+          hint={t('queue.history.emptyHint')}
+        />
+      </ScrollColumn>
     );
   }
   return (

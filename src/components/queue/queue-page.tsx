@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/icon-button';
 import { PageHeader } from '@/components/page-header';
 import { PendingState } from '@/components/pending-state';
+import { ScrollColumn } from '@/components/scroll-page';
 import { useDisplayedListing, useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 
@@ -56,7 +57,11 @@ function QueuedTracks() {
   // Without a connection the banner explains the failure, and the last rows stay displayed.
   const isConnected = useSessionState(({ state }) => state === 'connected');
   if (!listing || (error && isConnected)) {
-    return <PendingState error={error} onRetry={queue.reloadContents} />;
+    return (
+      <ScrollColumn>
+        <PendingState error={error} onRetry={queue.reloadContents} />
+      </ScrollColumn>
+    );
   }
   if (listing.rows.length === 0) return <EmptyQueue isHidden={!listing.isComplete} />;
   return <QueueList listing={listing} />;

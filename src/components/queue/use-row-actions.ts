@@ -23,7 +23,7 @@ function useActionLabels() {
   return {
     playNow: t('queue.actions.playNow'),
     remove: t('queue.actions.remove'),
-    top: t('queue.actions.playNext'),
+    top: t('library.playModes.next'),
     up: t('queue.move.up'),
     down: t('queue.move.down'),
     end: t('queue.move.end'),

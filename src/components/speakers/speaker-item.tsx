@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GROUP_TEXT_INSET } from '@/components/group';
+import { useGroupLayout } from '@/components/group';
 import { GroupItem } from '@/components/group-item';
 import { playSelectionHaptic } from '@/components/haptics';
 import { type FilledIconName, Icon } from '@/components/icon';
@@ -26,6 +26,7 @@ function getSpeakerIcon({ isComputer, isTvBox }: Speaker): FilledIconName {
 export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: SpeakerFailure }) {
   const { id, name, active, volume } = speaker;
   const { t } = useTranslation();
+  const { textInset } = useGroupLayout();
   const { setSpeakerActive, setSpeakerVolume } = useSpeakers();
   const cap = useSpeakersState((state) => getCap(state.caps, id));
   const areControlsEnabled = useSessionState((state) => state.areControlsEnabled);
@@ -72,7 +73,7 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
       {shownFailure ? (
         <FailureActions failure={shownFailure} />
       ) : (
-        <View style={styles.volume}>
+        <View style={{ paddingLeft: textInset }}>
           <VolumeSlider
             label={t('speakers.speakerVolume', { name })}
             volume={active ? volume : Math.min(volume, cap)}
@@ -89,6 +90,4 @@ export function SpeakerItem({ speaker, failure }: { speaker: Speaker; failure?: 
 const styles = StyleSheet.create({
   item: { paddingTop: SPACING.sm },
   heading: { paddingRight: 0, paddingVertical: SPACING.xs },
-  // The track starts under the name.
-  volume: { paddingLeft: GROUP_TEXT_INSET },
 });
