@@ -188,6 +188,13 @@ for (const sizeName of ['tablet', 'tabletPortrait']) {
   });
 }
 
+test('the tapped card stays in view when its detail opens @tablet', async ({ page, launchApp }) => {
+  await launchApp({ path: '/library/albums', settings: { viewMode: 'grid' } });
+  await getRow(page, 'Cheap Telescopes').click();
+  await expect(getHeading(page, 'Cheap Telescopes')).toBeVisible();
+  await expect(getRow(page, 'Cheap Telescopes')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('Back closes the details one by one and leaves the list @tablet', async ({
   page,
   launchApp,

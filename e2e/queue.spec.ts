@@ -45,14 +45,14 @@ for (const [action, expectedQueue] of [
 
 test('a section moves as a whole', async ({ page, home }) => {
   const player = await openQueueWithSections(home);
-  await getButton(page, 'More actions for Up Next').click();
+  await getButton(page, 'More actions for Coming up').click();
   await getButton(page, 'Move section down').click();
   await expectQueue(page, player, [1, 2, 3, 3, 0]);
 });
 
 test('a section is removed as a whole', async ({ page, home }) => {
   const player = await openQueueWithSections(home);
-  await getButton(page, 'More actions for Back To').click();
+  await getButton(page, 'More actions for Back to').click();
   await getButton(page, 'Remove section').click();
   await expectQueue(page, player, [3, 0]);
 });

@@ -10,8 +10,8 @@ export const getRadio = createRoleLocator('radio');
 export const getSlider = createRoleLocator('slider');
 export const getTab = createRoleLocator('tab');
 
-/** Matches an accessible name that is `title`, with or without a caption after it. */
-const createTitlePattern = (title) => new RegExp(`^${escapeRegExp(title)}(,|$)`);
+/** Matches an accessible name that is `title`, with or without a track number and a caption. */
+const createTitlePattern = (title) => new RegExp(`^(\\d+, )?${escapeRegExp(title)}(,|$)`);
 
 export function getCheckbox(page, title) {
   return page.getByRole('checkbox', { name: createTitlePattern(title) });

@@ -74,7 +74,7 @@ export const PLAYBACK_SCENARIOS = {
     await getButton(page, t('queue.actions.reorder', { name: 'Siesta' })).click();
     await inspectDialog('Queued track menu');
     await closeDialog(page);
-    await getButton(page, t('common.moreActionsFor', { name: 'Up Next' })).click();
+    await getButton(page, t('common.moreActionsFor', { name: t('queue.section.coming') })).click();
     await inspectDialog('Queue section menu');
     await closeDialog(page);
 

@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
+import { fitWorkTitle } from '@/components/fit-work-title';
 import { ListRow } from '@/components/list-row';
 import { useIsForeground } from '@/components/use-visibility';
 import { goHome } from '@/navigation/navigate';
@@ -17,12 +18,15 @@ import { getTrackCover } from './track-cover';
 import { TrackSkipButton } from './transport-row';
 
 const PATHS_WITHOUT_MINI_PLAYER = ['/', '/pairing'];
+/** The width that margins, artwork and buttons take from the text. */
+const CHROME_WIDTH = 192;
 
 export function MiniPlayer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const pathname = usePathname();
   const track = useLoadedTrack();
+  const { width, fontScale } = useWindowDimensions();
   if (!track || PATHS_WITHOUT_MINI_PLAYER.includes(pathname)) return null;
   const title = track.title || t('common.untitled');
   const caption = track.artist || track.album;
@@ -31,7 +35,7 @@ export function MiniPlayer() {
     <View role="region" aria-label={t('playback.miniPlayer')} style={styles.frame}>
       <ListRow
         label={t('playback.openNowPlaying', { title: compact([title, caption]).join(', ') })}
-        title={title}
+        title={fitWorkTitle(title, (width - CHROME_WIDTH) / fontScale)}
         caption={caption}
         leading={<Artwork {...getTrackCover(track)} size={TOUCH_TARGET_SIZE} hasTransition />}
         trailing={

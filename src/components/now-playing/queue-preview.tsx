@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
+import { fitWorkTitle } from '@/components/fit-work-title';
 import { ListRow } from '@/components/list-row';
-import { fitWorkTitle } from '@/components/queue/track-row';
 import { ThemedText } from '@/components/themed-text';
 import type { QueueRow } from '@/queue/queue-contents';
 import { useDisplayedListing, useQueue } from '@/queue/queue-provider';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
+import { MoreButton } from '@/components/more-button';
 import { useQueue } from '@/queue/queue-provider';
 import { useSessionState } from '@/session/session-provider';
 import { useSetting } from '@/settings/settings-provider';
@@ -42,7 +43,7 @@ export function QueuedRow({ row, isFirst, isLast, onOpenMenu }: QueuedRowProps) 
 
   const artwork = <TrackArtwork track={row} />;
   const isArtworkHandle = capabilities?.canMove && dragByArt;
-  const handle = capabilities?.canMove && (
+  const trailing = capabilities?.canMove ? (
     <DragHandle {...gestureProps}>
       <IconButton
         icon="menu-outline"
@@ -52,12 +53,14 @@ export function QueuedRow({ row, isFirst, isLast, onOpenMenu }: QueuedRowProps) 
         onPress={openMenu}
       />
     </DragHandle>
+  ) : (
+    isEnabled && actions.length > 0 && <MoreButton name={title} onPress={openMenu} />
   );
   const trackRow = (
     <TrackRow
       track={row}
       leading={isArtworkHandle ? <DragHandle {...gestureProps}>{artwork}</DragHandle> : artwork}
-      trailing={handle}
+      trailing={trailing}
       disabled={!isEnabled}
       onPress={playRow}
       onLongPress={openMenu}

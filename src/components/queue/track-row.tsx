@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
+import { fitWorkTitle } from '@/components/fit-work-title';
 import { Icon, type IconName } from '@/components/icon';
 import { ListRow, type ListRowProps, ROW_ARTWORK_SIZE } from '@/components/list-row';
 import { formatClockTime } from '@/i18n/format-clock-time';
-import { getMaxTitleLength } from '@/library/pane-layout';
 import { joinFacts } from '@/library/row-text';
-import { shortenTitle } from '@/library/shorten-title';
 import type { QueueRow } from '@/queue/queue-contents';
 import { MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE } from '@/theme/tokens';
-import { TEXT_STYLES } from '@/theme/typography';
 
 /** The width that gutters, paddings, artwork and the trailing button take from a row's text. */
 const ROW_CHROME_WIDTH = 166;
@@ -22,13 +20,6 @@ type Track = Pick<QueueRow, 'title' | 'artist' | 'album' | 'durationMs' | 'artwo
 export function getTrackTexts(t: TFunction, { title, artist, durationMs }: Track) {
   const duration = durationMs > 0 && formatClockTime(durationMs);
   return { title: title || t('common.untitled'), caption: joinFacts([artist, duration]) };
-}
-
-/** Keeps the movement of a title such as `Symphony No. 9: II. Largo` visible on a single line. */
-export function fitWorkTitle(title: string, textWidth: number): string {
-  if (!title.includes(': ')) return title;
-  const twoLineLength = getMaxTitleLength(textWidth, TEXT_STYLES.title.fontSize);
-  return shortenTitle(title, Math.floor(twoLineLength / 2));
 }
 
 export function TrackArtwork({ track }: { track: Track }) {
