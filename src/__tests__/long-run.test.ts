@@ -96,3 +96,23 @@ it.each(['up', 'cut'])('leaves nothing open when disposed with the link %s', asy
   await jest.advanceTimersByTimeAsync(100);
   expect(countResources(device)).toEqual(initialResources);
 });
+
+it('leaves no timer when disposed right after a volume change', async () => {
+  const { services } = await startSimulatedApp();
+  await waitForPromise(services.speakers.setMasterVolume(17));
+  services.dispose();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+it('leaves no timer when disposed during an update of the lock screen', async () => {
+  const { device, player, services } = await startSimulatedApp();
+  player.playAlbum('Low Tide Almanac');
+  await jest.advanceTimersByTimeAsync(5000);
+  jest
+    .spyOn(device.glance.android.mediaSession, 'update')
+    .mockImplementation(async () => services.dispose());
+  player.pause();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -97,6 +97,7 @@ export function createSurfaceUpdater(
       // A failure here must not keep the service, and its wake lock, from stopping.
       await setNotifications(getNotificationContent(state), mediaContent).catch(showError);
     }
+    if (isDisposed) return;
     await service.applyDemand(demand, state);
     // Without the poll, nothing would remove a notification after the player has quit.
     if (!isStatusPolled() && pendingTaskCount === 0) await setNotifications(null, null);

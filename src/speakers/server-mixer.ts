@@ -39,10 +39,8 @@ export function createServerMixer(options: ServerMixerOptions) {
 
   const getMix = () => mix ?? records.mixes.getValue(serverId) ?? null;
   const getCaps = () => records.caps.getItems(serverId);
-  const saveMix = throttle(
-    (value: Mix) => records.mixes.setValue(serverId, value),
-    SAVE_INTERVAL_MS,
-  );
+  const saveMix = () => mix && records.mixes.setValue(serverId, mix);
+  const saveThrottled = throttle(saveMix, SAVE_INTERVAL_MS);
 
   const queue = createMixQueue({
     getMix,
@@ -58,7 +56,7 @@ export function createServerMixer(options: ServerMixerOptions) {
       mix = newMix;
       loadError = null;
       failures = failures.filter(({ id }) => !findSpeaker(newMix, id)?.active);
-      saveMix(newMix);
+      void saveThrottled();
       onStateChange();
     },
     onRead(listing) {
@@ -112,8 +110,9 @@ export function createServerMixer(options: ServerMixerOptions) {
       isDisposed = true;
       unsubscribeFromSession();
       refreshThrottled.cancel();
-      saveMix.flush();
-      saveMix.cancel();
+      // lodash's `flush` would leave its timer running.
+      saveThrottled.cancel();
+      void saveMix();
     },
   };
 }
