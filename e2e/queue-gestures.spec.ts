@@ -1,6 +1,6 @@
 import { getPoint, setNetworkType, startDrag } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { getButton, getDialog } from './support/locators';
+import { getButton, getDialog, getRow } from './support/locators';
 import {
   expectQueue,
   getCenterY,
@@ -43,7 +43,7 @@ test('a drag keeps its destination when the track ends before the drop', async (
   const player = await openQueue(home, 5);
   await startHandleDrag(page, 5, 3);
   player.endTrack();
-  await expect(getButton(page, 'Current track: Track 1')).toBeVisible();
+  await expect(getRow(page, 'Current track: Track 1')).toBeVisible();
   await page.mouse.up();
   await expectQueue(page, player, [2, 5, 3, 4]);
 });
@@ -69,7 +69,7 @@ test('a drag scrolls at both edges and outlasts the recycling of its cell', asyn
   await expect.poll(() => player.getQueueTitles().at(-1)).toBe('Track 1');
 
   await startDrag(page, await getPoint(getHandle(page, 58)), { y: 5 });
-  await expect(getButton(page, 'Current track: Track 0')).toBeInViewport();
+  await expect(getRow(page, 'Current track: Track 0')).toBeInViewport();
   await page.mouse.up();
   await expect.poll(() => player.getQueueTitles()[0]).toBe('Track 58');
 });

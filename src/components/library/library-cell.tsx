@@ -40,11 +40,17 @@ export function LibraryCell({ row, query, index, viewMode, width }: LibraryCellP
   const parentType = getParentType(query);
   const title = getRowTitle(t, row);
   const caption = getRowCaption(t, row, parentType);
+  const isNumbered = row.type === 'item' && parentType === 'album';
   const showMenu = () => showRowMenu(row, { query, index });
 
   const cellProps = {
     caption,
-    label: compact([title, caption, isCurrent && t('library.currentTrack')]).join(', '),
+    label: compact([
+      isNumbered && row.trackNumber,
+      title,
+      caption,
+      isCurrent && t('library.currentTrack'),
+    ]).join(', '),
     titleLineCount: TITLE_LINE_COUNT,
     isSelected:
       isCurrent || (row.type === selectedCollection?.type && row.id === selectedCollection.id),
@@ -66,7 +72,6 @@ export function LibraryCell({ row, query, index, viewMode, width }: LibraryCellP
     );
   }
 
-  const isNumbered = row.type === 'item' && parentType === 'album';
   const textWidth = width - ROW_CHROME_WIDTH - (isNumbered ? TRACK_NUMBER_WIDTH : ROW_ARTWORK_SIZE);
   return (
     <ListRow

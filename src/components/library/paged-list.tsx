@@ -4,8 +4,8 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/error-state';
 import { useLibraryBrowser } from '@/library/library-browser-provider';
-import { countLines, findLineStart } from '@/library/list-lines';
-import { usePages } from '@/library/use-pages';
+import { countLines, findLineStart, getLineIndex } from '@/library/list-lines';
+import { findRow, usePages } from '@/library/use-pages';
 import type { ListQuery } from '@/player/library';
 import { useTheme } from '@/theme/theme-provider';
 import { PAGE_GUTTER } from '@/theme/tokens';
@@ -39,10 +39,17 @@ export function PagedList(props: PagedListProps) {
   const { blocks, positionKey, letterQuery, emptyState, topInset, onViewportChange } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { catalog, width } = usePane();
+  const { catalog, width, selectedCollection } = usePane();
   const { findLetterIndex, refreshLibrary, retryFailedQueries } = useLibraryBrowser();
-  const { initialPosition, nearbyPages, jumpCount, getViewport, trackViewport, jumpToRow } =
-    useListPosition(positionKey);
+  const {
+    initialPosition,
+    nearbyPages,
+    jumpCount,
+    getViewport,
+    trackViewport,
+    listVisibleRows,
+    jumpToRow,
+  } = useListPosition(positionKey);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const queries = blocks.map((block) => (block.type === 'element' ? null : block.query));
@@ -52,6 +59,19 @@ export function PagedList(props: PagedListProps) {
   const layouts = layOutBlocks(blocks, pages, { contentWidth, pendingRowCount });
   const isEmpty = layouts.every(({ rowCount }, index) => !queries[index] || rowCount === 0);
   const columnCounts = layouts.map(({ columnCount }) => columnCount);
+
+  /** A detail pane takes columns from a grid, which would push the selected card out of view. */
+  function getInitialViewport() {
+    const selectedCard =
+      selectedCollection &&
+      listVisibleRows().find(
+        (address) =>
+          blocks[address.blockIndex]?.type === 'grid' &&
+          findRow(pages, address)?.id === selectedCollection.id,
+      );
+    if (!selectedCard) return getViewport(layouts);
+    return { firstLineIndex: getLineIndex(layouts, selectedCard), scrollOffset: 0 };
+  }
 
   function getLineType(lineIndex: number) {
     return String(findLineStart(layouts, lineIndex)?.blockIndex);
@@ -97,7 +117,7 @@ export function PagedList(props: PagedListProps) {
         // Each of these invalidates the line offsets, so the list starts again from its position.
         key={[jumpCount, isEmpty, contentWidth, ...columnCounts].join()}
         lineCount={countLines(layouts)}
-        getInitialViewport={() => getViewport(layouts)}
+        getInitialViewport={getInitialViewport}
         getLineType={getLineType}
         renderLine={renderLine}
         onViewportChange={(viewport) => {

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import range from 'lodash/range';
 import { useRef, useState } from 'react';
 
 import { useLibraryBrowser } from '@/library/library-browser-provider';
@@ -27,6 +28,7 @@ export function useListPosition(positionKey: string | undefined) {
     () => (positionKey !== undefined && listPositions.get(positionKey)) || TOP_POSITION,
   );
   const positionRef = useRef(initialPosition);
+  const visibleRowCountRef = useRef(0);
   const isScrollingUpRef = useRef(false);
   const [nearbyPages, setNearbyPages] = useState(() => listPagesAt(initialPosition));
   const [jumpCount, setJumpCount] = useState(0);
@@ -47,6 +49,8 @@ export function useListPosition(positionKey: string | undefined) {
     if (!first || !last) return;
     const lineDelta = viewport.firstLineIndex - getViewport(layouts).firstLineIndex;
     if (lineDelta !== 0) isScrollingUpRef.current = lineDelta < 0;
+    const lineCount = viewport.lastLineIndex - viewport.firstLineIndex + 1;
+    visibleRowCountRef.current = lineCount * (layouts[first.blockIndex]?.columnCount ?? 1);
     savePosition({ ...first, scrollOffset: viewport.scrollOffset });
     const pages = listNearbyPages(layouts, {
       first,
@@ -56,12 +60,30 @@ export function useListPosition(positionKey: string | undefined) {
     if (!isEqual(pages, nearbyPages)) setNearbyPages(pages);
   }
 
+  /** Only those of the first visible block. */
+  function listVisibleRows(): RowAddress[] {
+    const { blockIndex, rowIndex } = positionRef.current;
+    return range(visibleRowCountRef.current).map((offset) => ({
+      blockIndex,
+      rowIndex: rowIndex + offset,
+    }));
+  }
+
   function jumpToRow(address: RowAddress) {
+    visibleRowCountRef.current = 0;
     isScrollingUpRef.current = false;
     savePosition({ ...address, scrollOffset: 0 });
     setNearbyPages(listPagesAt(address));
     setJumpCount((count) => count + 1);
   }
 
-  return { initialPosition, nearbyPages, jumpCount, getViewport, trackViewport, jumpToRow };
+  return {
+    initialPosition,
+    nearbyPages,
+    jumpCount,
+    getViewport,
+    trackViewport,
+    listVisibleRows,
+    jumpToRow,
+  };
 }

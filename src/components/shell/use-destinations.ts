@@ -41,7 +41,7 @@ function useDestinationGroups(): DestinationGroup[] {
         },
         capabilities && {
           href: '/speakers',
-          icon: 'volume-high',
+          icon: 'radio',
           label: t('shell.speakers'),
         },
       ]),
