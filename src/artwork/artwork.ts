@@ -8,7 +8,7 @@ import type { SessionState } from '@/session/session-state';
 
 import { ArtworkIndex, type ArtworkUri, getBucketSizePx } from './artwork-index';
 
-/** A row that is flung past within this time costs no request. */
+/** Covers are fetched only after this long without a new row, so a fling costs no request. */
 const LIST_FETCH_DELAY_MS = 60;
 
 /** The covers of the selected server, from memory, the disk cache or the player. */
@@ -52,13 +52,21 @@ function shouldRetryLoads(state: SessionState, previous: SessionState): boolean 
 export function createArtwork({ device, session }: ArtworkDependencies): ArtworkService {
   const requests = new Map<string, ArtworkRequest>();
   let index = new ArtworkIndex();
+  let listFetchTimeMs = 0;
+
+  async function waitForSlowScroll(signal: AbortSignal) {
+    listFetchTimeMs = performance.now() + LIST_FETCH_DELAY_MS;
+    while (!signal.aborted && performance.now() < listFetchTimeMs) {
+      await sleep(listFetchTimeMs - performance.now(), signal);
+    }
+  }
 
   async function fetchUri({ artwork, sizePx }: ArtworkRequest, signal: AbortSignal) {
     const diskKey = `artwork:${session.store.getState().serverId}:${sizePx}:${artwork.cacheKey}`;
     const cachedUri = await device.imageCache.getUri(diskKey);
     if (cachedUri !== null) return cachedUri;
 
-    if (artwork.source.type !== 'nowPlaying') await sleep(LIST_FETCH_DELAY_MS, signal);
+    if (artwork.source.type !== 'nowPlaying') await waitForSlowScroll(signal);
     if (signal.aborted) throw new PlayerError('cancelled', 'The artwork load was aborted');
     const image = await session.runOperation((client) =>
       client.getArtwork(artwork, sizePx, signal),

@@ -15,8 +15,8 @@ export function usePressFeedback() {
       android_ripple: { color: applyOpacity(colors.onSurface, 0.1), foreground: true },
     },
     pressStyle: {
-      opacity: isPressed ? 0.8 : 1,
-      transform: [{ scale: isPressed ? 1 - 0.03 * motionScale : 1 }],
+      // Even a scale of 1 would be drawn as a transform, twice in every row of a list.
+      ...(isPressed && { opacity: 0.8, transform: [{ scale: 1 - 0.03 * motionScale }] }),
       transitionProperty: 'transform' as const,
       transitionDuration: (isPressed ? 60 : 140) * motionScale,
     },

@@ -96,6 +96,16 @@ test('a row that is flung past is not fetched', async () => {
   expect(listRequestedSizes()).toEqual([]);
 });
 
+test('no cover is fetched while new rows keep appearing', async () => {
+  const { artwork, covers, listRequestedSizes } = await startArtworkApp();
+  for (const cover of covers) {
+    artwork.subscribeToArtwork(cover, 100, jest.fn());
+    await jest.advanceTimersByTimeAsync(40);
+  }
+  expect(listRequestedSizes()).toEqual([]);
+  await waitUntil(() => listRequestedSizes().length === covers.length);
+});
+
 test('queued covers are dropped when their rows scroll away', async () => {
   const { app, artwork, covers, listRequestedSizes } = await startArtworkApp();
   const releaseRequests = app.player.faults.stall(COVER_REQUEST);

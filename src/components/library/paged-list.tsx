@@ -115,7 +115,7 @@ export function PagedList(props: PagedListProps) {
     <View style={styles.frame}>
       <WindowedList
         // Each of these invalidates the line offsets, so the list starts again from its position.
-        key={[jumpCount, isEmpty, contentWidth, ...columnCounts].join()}
+        key={[jumpCount, isEmpty, width, ...columnCounts].join()}
         lineCount={countLines(layouts)}
         getInitialViewport={getInitialViewport}
         getLineType={getLineType}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import range from 'lodash/range';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { clampLineWindow, createLineWindow, extendLineWindow } from '@/library/line-window';
@@ -46,6 +46,8 @@ export function WindowedList({
     initial.firstLineIndex === 0 && initial.scrollOffset <= 0,
   );
   const [isMeasured, setIsMeasured] = useState(false);
+  // The lines beyond the edges wait until the visible ones have been painted.
+  const drawDistance = useDeferredValue(isMeasured && isPositioned ? DRAW_DISTANCE : 0);
   const { start, end } = clampLineWindow(lineWindow, lineCount);
 
   // `initialScrollIndex` leaves a gap after the initial line in FlashList 2.0.
@@ -90,7 +92,7 @@ export function WindowedList({
       keyExtractor={String}
       getItemType={getLineType}
       renderItem={({ item }) => renderLine(item, isPositioned)}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       onLoad={scrollToInitialViewport}
       onScroll={handleScroll}
       onCommitLayoutEffect={handleLayoutCommit}

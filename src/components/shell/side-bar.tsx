@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,11 +29,14 @@ export function SideBar({ isVisible, onNavigate }: SideBarProps) {
   const windowHeight = useWindowDimensions().height;
   const isRail = useWindowLayout().sideBar === 'rail';
   const { groups, activeHref } = useDestinations();
+  // Rendering every item again must not delay the drawer.
+  const areItemsFocusable = useDeferredValue(isVisible);
 
   function openDestination({ href }: Destination) {
     playSelectionHaptic();
     onNavigate();
-    openTopLevelScreen(href);
+    // In the same commit, the drawer would start to close only once the screen had mounted.
+    requestAnimationFrame(() => setTimeout(() => openTopLevelScreen(href), 0));
   }
 
   const groupViews = groups.map(({ id, title, destinations }, index) => (
@@ -50,7 +54,7 @@ export function SideBar({ isVisible, onNavigate }: SideBarProps) {
             destination={destination}
             isRail={isRail}
             isActive={destination.href === activeHref}
-            isFocusable={isVisible}
+            isFocusable={areItemsFocusable}
             onPress={openDestination}
           />
         ))}

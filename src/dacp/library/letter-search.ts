@@ -5,8 +5,8 @@ import sum from 'lodash/sum';
 
 import { MIN_DEEP_PAGE_ROWS, type RowRange } from './list-request';
 
-/** A request for this many names costs the player about as much as one more round of probes. */
-const WINDOW_ROWS = 4000;
+/** Sending and reading two windows of this many names takes as long as another round of probes. */
+const WINDOW_ROWS = 1000;
 /** Within this many rows, two windows around the estimate are likely to hold the letter. */
 const MAX_WINDOWED_ROWS = 5 * WINDOW_ROWS;
 /** The first probes stand this share of the remaining rows to either side of the estimate. */
