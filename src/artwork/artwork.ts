@@ -1,4 +1,5 @@
-import { sleep } from '@/async/sleep';
+import debounce from 'lodash/debounce';
+
 import type { Device } from '@/device/device';
 import type { Unsubscribe } from '@/device/unsubscribe';
 import type { ArtworkRef } from '@/player/artwork-ref';
@@ -52,13 +53,14 @@ function shouldRetryLoads(state: SessionState, previous: SessionState): boolean 
 export function createArtwork({ device, session }: ArtworkDependencies): ArtworkService {
   const requests = new Map<string, ArtworkRequest>();
   let index = new ArtworkIndex();
-  let listFetchTimeMs = 0;
+  const heldListFetches: (() => void)[] = [];
+  const releaseListFetches = debounce(() => {
+    for (const release of heldListFetches.splice(0)) release();
+  }, LIST_FETCH_DELAY_MS);
 
-  async function waitForSlowScroll(signal: AbortSignal) {
-    listFetchTimeMs = performance.now() + LIST_FETCH_DELAY_MS;
-    while (!signal.aborted && performance.now() < listFetchTimeMs) {
-      await sleep(listFetchTimeMs - performance.now(), signal);
-    }
+  function waitForSlowScroll() {
+    releaseListFetches();
+    return new Promise<void>((resolve) => heldListFetches.push(resolve));
   }
 
   async function fetchUri({ artwork, sizePx }: ArtworkRequest, signal: AbortSignal) {
@@ -66,7 +68,7 @@ export function createArtwork({ device, session }: ArtworkDependencies): Artwork
     const cachedUri = await device.imageCache.getUri(diskKey);
     if (cachedUri !== null) return cachedUri;
 
-    if (artwork.source.type !== 'nowPlaying') await waitForSlowScroll(signal);
+    if (artwork.source.type !== 'nowPlaying') await waitForSlowScroll();
     if (signal.aborted) throw new PlayerError('cancelled', 'The artwork load was aborted');
     const image = await session.runOperation((client) =>
       client.getArtwork(artwork, sizePx, signal),
@@ -156,6 +158,9 @@ export function createArtwork({ device, session }: ArtworkDependencies): Artwork
       index.recordFailure(artwork);
       requests.forEach(notifyListeners);
     },
-    dispose: unsubscribeFromSession,
+    dispose() {
+      unsubscribeFromSession();
+      releaseListFetches.cancel();
+    },
   };
 }

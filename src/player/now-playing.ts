@@ -7,7 +7,7 @@ export type RepeatMode = 'off' | 'one' | 'all';
 /** One status snapshot. Text is empty and numbers are 0 where the player sent nothing. */
 export interface NowPlaying {
   playState: PlayState;
-  /** The player is playing, but its position has not started to advance. */
+  /** The player is playing, but its position is not known to advance. */
   isBuffering?: boolean;
   /** Null when stopped, for a stream, and on players that send no id. */
   itemId: string | null;

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import {
   ScrollView,
   type ScrollViewProps,
@@ -43,6 +43,8 @@ export function QueueList({ listing }: { listing: RowListing }) {
   const hasCurrentTrack = useSessionState(({ nowPlaying }) => nowPlaying?.playState !== 'stopped');
   const [menuItem, setMenuItem] = useState<RowItem | SectionItem | null>(null);
   const heights = getItemHeights(fontScale);
+  // Short, since a change of scroll direction renders most of it in one task. The first paint has none.
+  const drawDistance = useDeferredValue(2 * heights.row, 0);
   const sections = groupBySection(listing);
   const latestItems = layOutItems(sections, hasCurrentTrack, heights);
   const motion = useDragMotion();
@@ -67,8 +69,7 @@ export function QueueList({ listing }: { listing: RowListing }) {
           )}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
-          // A change of scroll direction renders most of this distance in one task.
-          drawDistance={2 * heights.row}
+          drawDistance={drawDistance}
           stickyHeaderIndices={stickyIndices}
           // It would scroll after a row that has been moved away from the top of the viewport.
           maintainVisibleContentPosition={{ disabled: true }}

@@ -32,8 +32,9 @@ export function SideBar({ isVisible, onNavigate }: SideBarProps) {
   // Rendering every item again must not delay the drawer.
   const areItemsFocusable = useDeferredValue(isVisible);
 
-  function openDestination({ href }: Destination) {
+  function openDestination({ href, prefetchContent }: Destination) {
     playSelectionHaptic();
+    prefetchContent?.();
     onNavigate();
     // In the same commit, the drawer would start to close only once the screen had mounted.
     requestAnimationFrame(() => setTimeout(() => openTopLevelScreen(href), 0));

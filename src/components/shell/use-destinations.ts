@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import type { FilledIconName } from '@/components/icon';
 import { SECTION_ICONS } from '@/components/library/library-icons';
 import { useCatalogQuery } from '@/library/library-browser-provider';
+import { useSectionPrefetch } from '@/library/use-section-prefetch';
 import { useSessionState } from '@/session/session-provider';
 
 export interface Destination {
   href: Href & string;
   label: string;
   icon: FilledIconName;
+  prefetchContent?(): void;
 }
 
 interface DestinationGroup {
@@ -27,6 +29,7 @@ function useDestinationGroups(): DestinationGroup[] {
   const capabilities = useSessionState((state) => state.capabilities);
   const queueListing = capabilities?.queue.listing ?? 'none';
   const sections = useCatalogQuery().data?.sections ?? [];
+  const prefetchSection = useSectionPrefetch();
 
   const groups: DestinationGroup[] = [
     {
@@ -53,6 +56,7 @@ function useDestinationGroups(): DestinationGroup[] {
         href: `/library/${section}`,
         icon: SECTION_ICONS[section],
         label: t(`library.sections.${section}`),
+        prefetchContent: () => prefetchSection(section),
       })),
     },
     {
