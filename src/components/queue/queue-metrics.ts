@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '@/theme/typography';
 import type { ItemHeights } from './queue-layout';
 
 export const ROW_ANIMATION_MS = 160;
-export const ROW_GAP = SPACING.sm;
+const ROW_GAP = SPACING.sm;
 
 const LINE_GAP = 2;
 /** A row's padding and border. */
