@@ -20,11 +20,7 @@ const normalizeTarget = (target) => target.replace(/.session-id=\d+/, '').toLowe
 
 async function replayRecordings(...names) {
   const setupNames = ['server-info', 'login', 'databases', 'containers'];
-  // Tracks were recorded from the base container. The client asks the database for the same rows.
-  const itemsName = names.find((name) => owntone.getRecording(name).request.includes('/items?'));
-  const { address, targets } = await startReplayServer(owntone, [...setupNames, ...names], {
-    '/databases/1/items': itemsName,
-  });
+  const { address, targets } = await startReplayServer(owntone, [...setupNames, ...names]);
   const client = createClient(address);
   return { client, targets, ...(await client.logIn()), ...createLibraryDriver(client) };
 }

@@ -90,9 +90,10 @@ export async function planItems(
   sort: ServerSort,
 ): Promise<ListPlan<MediaItem>> {
   const { catalog, profile } = scope.store;
-  const container = profile.countsContainerItems
-    ? undefined
-    : await catalog.findContainer(scope.database, 'base');
+  // The lookup of streams has shown whether the player lists the items of its database.
+  const asksDatabase =
+    profile.countsContainerItems && (await catalog.getMusicStreams(scope.database));
+  const container = asksDatabase ? undefined : await catalog.findContainer(scope.database, 'base');
   const plan = planContainerItems(scope, container, kind);
   const isUnfiltered = kind === 'song' && !profile.canQueryByKindAlone;
   const clauses = isUnfiltered ? [] : [buildKindClause(kind, profile)];
