@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 
 import { PressableContainer, type PressableContainerProps } from './pressable-container';
-import { ThemedText } from './themed-text';
+import { RowTexts } from './row-texts';
 
 export const ROW_ARTWORK_SIZE = 56;
 
@@ -34,14 +34,7 @@ export function ListRow({
     >
       {leading}
       <View style={styles.texts}>
-        <ThemedText variant="title" numberOfLines={titleLineCount}>
-          {title}
-        </ThemedText>
-        {caption ? (
-          <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {caption}
-          </ThemedText>
-        ) : null}
+        <RowTexts variant="title" title={title} titleLineCount={titleLineCount} caption={caption} />
       </View>
     </PressableContainer>
   );

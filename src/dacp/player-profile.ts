@@ -45,8 +45,6 @@ export interface LibraryProfile {
   canQueryDatabase: boolean;
   /** Every request for a container's items first counts all of them. The database's does not. */
   countsContainerItems: boolean;
-  /** A list with a query is always sorted, which takes several times as long as sending it. */
-  sortsEveryQuery: boolean;
   /** `ids` and `names` list groups and open them by that key. `browse` lists only names. */
   artistListing: 'ids' | 'names' | 'browse';
   /** False where tracks carry no album id, or it changes when the player restarts. */

@@ -60,7 +60,6 @@ const ITUNES_10: PlayerProfile = {
     canQueryByKindAlone: true,
     canQueryDatabase: true,
     countsContainerItems: false,
-    sortsEveryQuery: false,
     artistListing: 'names',
     hasAlbumIds: true,
     hasComposers: true,
@@ -125,7 +124,6 @@ const OWNTONE = extendProfile(ITUNES_WITH_UP_NEXT, {
   library: {
     announcesChanges: false,
     countsContainerItems: true,
-    sortsEveryQuery: true,
     hasPerPageSortHeaders: true,
     matchesAlbumArtistOnly: true,
     listsStreamsAsMusic: true,

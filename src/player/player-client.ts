@@ -119,6 +119,8 @@ export interface LibraryClient {
   /** The sections that list and play on this player, in `LIBRARY_SECTIONS` order. */
   getSections(libraryId: number): Promise<LibrarySection[]>;
   getPage(query: ListQuery | SearchQuery, options: PageOptions): Promise<Page>;
+  /** Loads whatever a search needs regardless of its text. A search also works without this. */
+  prepareSearch(libraryId: number): Promise<void>;
   /** The index of the first row at or after `letter` (`A` to `Z`, or `#`) in a list by name. */
   findLetterIndex(query: ListQuery, letter: string, signal?: AbortSignal): Promise<number>;
   getRelatedCollections(track: MediaItem | NowPlaying): Promise<RelatedCollections>;

@@ -1,7 +1,9 @@
 import debounce from 'lodash/debounce';
+import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LibraryBrowser } from '@/library/library-browser';
+import { findLibraryId } from '@/library/list-queries';
 import { hasErrorCode } from '@/player/player-error';
 import type { Servers } from '@/servers/servers';
 import type { Session } from '@/session/session';
@@ -12,7 +14,7 @@ import { fetchSearchGroups } from './fetch-search-groups';
 import { createRecentSearches, type RecentSearches } from './recent-searches';
 import { getSearchText, type GroupResult, type SearchResults } from './search-results';
 
-const SEARCH_DEBOUNCE_MS = 300;
+export const SEARCH_DEBOUNCE_MS = 300;
 
 export interface SearchState {
   typedText: string;
@@ -55,6 +57,19 @@ export function createSearch({ session, servers, records, library }: SearchDepen
     currentSearch = new AbortController();
   }
 
+  function loadCatalog(serverId: string) {
+    return library.queryClient.ensureQueryData(library.getCatalogOptions(serverId));
+  }
+
+  async function prepareSearch() {
+    const { serverId } = session.store.getState();
+    if (serverId === null) return;
+    const catalog = await loadCatalog(serverId);
+    await session.runOperation(async (client) =>
+      client.prepareSearch(await findLibraryId(client, catalog)),
+    );
+  }
+
   async function runSearch() {
     cancelSearch();
     const { signal } = currentSearch;
@@ -77,9 +92,7 @@ export function createSearch({ session, servers, records, library }: SearchDepen
 
     publishState({ isSearching: true });
     try {
-      const catalog = await library.queryClient.ensureQueryData(
-        library.getCatalogOptions(serverId),
-      );
+      const catalog = await loadCatalog(serverId);
       await session.runOperation((client) =>
         fetchSearchGroups(client, { catalog, text, signal, onGroups }),
       );
@@ -92,11 +105,14 @@ export function createSearch({ session, servers, records, library }: SearchDepen
 
   function setTypedText(typedText: string) {
     const text = getSearchText(typedText);
-    if (text === getSearchText(store.getState().typedText)) return store.setState({ typedText });
+    const previousText = getSearchText(store.getState().typedText);
+    if (text === previousText) return store.setState({ typedText });
     cancelSearch();
     if (text === '') return store.setState({ typedText, isSearching: false, results: null });
     store.setState({ typedText, isSearching: true });
     void scheduleSearch();
+    // The search repeats a preparation that has failed, and reports the error.
+    if (previousText === '') prepareSearch().catch(noop);
   }
 
   function handleSessionChange(current: SessionState, previous: SessionState) {

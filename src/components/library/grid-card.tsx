@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ListRowProps } from '@/components/list-row';
 import { PressableContainer } from '@/components/pressable-container';
-import { ThemedText } from '@/components/themed-text';
+import { RowTexts } from '@/components/row-texts';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 export const CARD_PADDING = 6;
@@ -36,14 +36,12 @@ export function GridCard({
     >
       {leading}
       <View style={[styles.texts, !caption && styles.centered]}>
-        <ThemedText variant="denseTitle" numberOfLines={titleLineCount}>
-          {title}
-        </ThemedText>
-        {caption ? (
-          <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {caption}
-          </ThemedText>
-        ) : null}
+        <RowTexts
+          variant="denseTitle"
+          title={title}
+          titleLineCount={titleLineCount}
+          caption={caption}
+        />
       </View>
     </PressableContainer>
   );

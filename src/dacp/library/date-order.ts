@@ -2,7 +2,6 @@ import chunk from 'lodash/chunk';
 
 import type { ListOptions } from '@/dacp/connection/requester';
 import { FIELDS } from '@/dacp/query-language';
-import { forEachIndex, sortIndexesByKey } from '@/dmap/time-slices';
 import type { Collection, LibraryRow, Page } from '@/player/library';
 import { PlayerError } from '@/player/player-error';
 
@@ -16,9 +15,8 @@ import {
   planGroups,
   planItems,
 } from './list-plans';
-import { formatListPath, readItemId, type RowRange } from './list-request';
-import { fetchMusicTables } from './music-tables';
-import { getNewestFirstKey, type Refinement } from './refinements';
+import { buildItemsRequest, formatListPath, readItemId, type RowRange } from './list-request';
+import { type Refinement, SORT_BY_NEWEST_ADDED } from './refinements';
 
 /** An album is as new as its newest track. */
 export function planAlbumsByDate(scope: LibraryScope, type: AlbumType): ListPlan<Collection> {
@@ -29,44 +27,36 @@ export function planAlbumsByDate(scope: LibraryScope, type: AlbumType): ListPlan
     async refineTable(albums, options) {
       const { request } = await planItems(scope, ALBUM_ITEM_KINDS[type], 'album');
       const meta = [store.profile.hasAlbumIds ? FIELDS.albumId : FIELDS.album, FIELDS.dateAdded];
-      const trackTables =
-        type === 'album' && store.profile.sortsEveryQuery
-          ? await fetchMusicTables(scope, meta, options)
-          : [await store.fetchTable({ ...request, meta, sort: undefined }, options)];
+      // Albums hold nearly every track, and listing all is faster than selecting and sorting them.
+      const clauses = type === 'album' ? [] : request.clauses;
+      const tracks = await store.fetchTable(
+        { ...request, meta, clauses, sort: undefined },
+        options,
+      );
       const newestDates = new Map<string, number>();
-      for (const tracks of trackTables) {
-        await tracks.forEachRow((row) => {
-          const albumId = readAlbumId(scope, row);
-          newestDates.set(albumId, Math.max(row.getNumber('asda'), newestDates.get(albumId) ?? 0));
-        });
-      }
+      await tracks.forEachRow((row) => {
+        const albumId = readAlbumId(scope, row);
+        newestDates.set(albumId, Math.max(row.getNumber('asda'), newestDates.get(albumId) ?? 0));
+      });
       return albums.sortRows((row) => -(newestDates.get(plan.readRow(row).id) ?? 0));
     },
   };
   return { ...plan, refinements: [...plan.refinements, sortByNewestTrack] };
 }
 
-async function fetchIdsByDate(scope: LibraryScope, plan: ListPlan, options: ListOptions) {
+async function fetchIdsByDate(
+  { store, database }: LibraryScope,
+  plan: ListPlan,
+  options: ListOptions,
+) {
   const { excludedIds } = plan;
+  // OwnTone sorts every list that has a query, which takes several times as long as sending it.
+  const music = excludedIds && (await store.catalog.findContainer(database, 'song'));
+  const request = music ? buildItemsRequest(database.id, music.id) : plan.request;
   const meta = [FIELDS.id, FIELDS.dateAdded];
-  const tables = excludedIds
-    ? await fetchMusicTables(scope, meta, options)
-    : [await scope.store.fetchTable({ ...plan.request, meta, sort: undefined }, options)];
-
-  const itemIds: number[] = [];
-  const keys: number[] = [];
-  for (const table of tables) {
-    await table.forEachRow((row) => {
-      const itemId = readItemId(row);
-      if (excludedIds?.includes(itemId)) return;
-      itemIds.push(itemId);
-      keys.push(getNewestFirstKey(itemId, row.getNumber('asda')));
-    });
-  }
-  const order = await sortIndexesByKey(keys);
-  const sortedIds: number[] = [];
-  await forEachIndex(order.length, (index) => sortedIds.push(itemIds[order[index] ?? 0] ?? 0));
-  return sortedIds;
+  const table = await store.fetchTable({ ...request, meta, sort: undefined }, options);
+  const listed = await table.filterRows((row) => !excludedIds?.includes(readItemId(row)));
+  return (await SORT_BY_NEWEST_ADDED.refineTable(listed, options)).mapRows(readItemId);
 }
 
 /** Resolves to undefined if an item of the range has been deleted. */

@@ -5,12 +5,12 @@ import sum from 'lodash/sum';
 
 import { MIN_DEEP_PAGE_ROWS, type RowRange } from './list-request';
 
-/** Sending and reading two windows of this many names takes as long as another round of probes. */
-const WINDOW_ROWS = 1000;
-/** Within this many rows, two windows around the estimate are likely to hold the letter. */
-const MAX_WINDOWED_ROWS = 5 * WINDOW_ROWS;
-/** The first probes stand this share of the remaining rows to either side of the estimate. */
-const PROBE_SPREAD = 1 / 12;
+/** A request for this many names takes about as long as two short probes. */
+const WINDOW_ROWS = 4000;
+/** From within this many rows of a known name, a window is likely to hold the letter. */
+const MAX_WINDOWED_DISTANCE = 10_000;
+/** After this many rounds, every second one bisects, which bounds their number in a skewed list. */
+const INTERPOLATED_ROUND_COUNT = 3;
 
 /** Roughly the percentage of titles under A to Z and `#`. It only guides the probes. */
 const LETTER_SHARES = [
@@ -54,8 +54,8 @@ export function findFirstIndex(count: number, isReached: (index: number) => bool
 }
 
 /**
- * Finds the first row at or after `letter` in a list that offers no index. Each round reads two
- * short ranges of names around an interpolated estimate, or two long ones once few rows remain.
+ * Finds the first row at or after `letter` in a list that offers no index. Each round reads a
+ * short range of names around an interpolated estimate, or a long one once that is near a known row.
  * `samples` keeps what was read for later searches of the same list.
  */
 export async function searchLetterIndex(
@@ -77,8 +77,7 @@ export async function searchLetterIndex(
     }
   }
 
-  let previousRowCount = Infinity;
-  for (;;) {
+  for (let roundIndex = 0; ; roundIndex++) {
     const reached = samples.filter(({ rank }) => rank >= targetRank);
     const after = minBy(reached, 'index') ?? { index: totalCount, rank: sum(LETTER_SHARES) };
     const earlier = samples.filter(({ index }) => index < after.index);
@@ -87,37 +86,12 @@ export async function searchLetterIndex(
     const rowCount = after.index - offset;
     if (rowCount === 0) return after.index;
 
-    // Where an estimate failed to halve the rows, thirds bound the number of rounds.
-    const isEstimateTrusted = rowCount <= previousRowCount / 2;
     const estimate = (targetRank - before.rank) / (after.rank - before.rank || 1);
-    const ranges = isEstimateTrusted
-      ? planProbes(offset, rowCount, estimate, PROBE_SPREAD)
-      : planProbes(offset, rowCount, 1 / 2, 1 / 6);
-    await Promise.all(ranges.map(sampleRange));
-    previousRowCount = rowCount;
+    const isBisecting = roundIndex >= INTERPOLATED_ROUND_COUNT && roundIndex % 2 === 1;
+    const center = Math.round(rowCount * (isBisecting ? 1 / 2 : estimate));
+    const isNear = Math.min(center, rowCount - center) <= MAX_WINDOWED_DISTANCE;
+    const limit = Math.min(rowCount, isNear ? WINDOW_ROWS : MIN_DEEP_PAGE_ROWS);
+    const start = clamp(center - Math.floor(limit / 2), 0, rowCount - limit);
+    await sampleRange({ offset: offset + start, limit });
   }
-}
-
-/** `estimate` and `spread` are shares of `rowCount`. */
-function planProbes(
-  offset: number,
-  rowCount: number,
-  estimate: number,
-  spread: number,
-): RowRange[] {
-  if (rowCount <= WINDOW_ROWS) return [{ offset, limit: rowCount }];
-  const getCenter = (margin: number) =>
-    offset + clamp(Math.round(rowCount * estimate), margin, rowCount - margin);
-
-  if (rowCount <= MAX_WINDOWED_ROWS) {
-    const limit = Math.min(WINDOW_ROWS, Math.floor(rowCount / 2));
-    const center = getCenter(limit);
-    return [center - limit, center].map((start) => ({ offset: start, limit }));
-  }
-  const distance = Math.floor(rowCount * spread);
-  const center = getCenter(2 * distance);
-  return [center - distance, center + distance].map((start) => ({
-    offset: start,
-    limit: MIN_DEEP_PAGE_ROWS,
-  }));
 }

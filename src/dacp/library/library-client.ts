@@ -8,6 +8,7 @@ import { createLibraryWatcher } from './library-watcher';
 import { fetchListPage, getLibraryId, openLibrary } from './list-pages';
 import type { LibraryScope } from './list-plans';
 import { resolveList } from './resolve-list';
+import { loadCompilations } from './search-results';
 import { listSections } from './sections';
 
 export function createLibraryClient(store: LibraryStore): LibraryClient {
@@ -36,6 +37,10 @@ export function createLibraryClient(store: LibraryStore): LibraryClient {
       readLibrary(getLibraryId(query), (scope) =>
         fetchListPage(scope, query, { offset, limit }, { signal }),
       ),
+
+    async prepareSearch(libraryId) {
+      await readLibrary(libraryId, (scope) => loadCompilations(scope, [], {}));
+    },
 
     findLetterIndex: (query, letter, signal) =>
       readLibrary(getLibraryId(query), async (scope) =>

@@ -114,19 +114,21 @@ async function hasUnlistedKinds({ store, database }: LibraryScope): Promise<bool
   return countItems(['base']) !== countItems(KIND_CONTAINER_ROLES);
 }
 
-export async function planSongs(scope: LibraryScope): Promise<ListPlan<MediaItem>> {
+/** Clauses that select every song from OwnTone's indexes. Undefined where they would be inexact. */
+async function findSongExclusions(scope: LibraryScope) {
   const streams = await scope.store.catalog.getMusicStreams(scope.database);
-  if (!streams || streams.itemIds.length < streams.totalCount || (await hasUnlistedKinds(scope))) {
-    return planItems(scope, 'song', 'name');
-  }
-  const plan = planContainerItems(scope, undefined, 'song');
+  if (!streams || streams.itemIds.length < streams.totalCount) return undefined;
+  if (await hasUnlistedKinds(scope)) return undefined;
   const streamExclusions = streams.itemIds.map((id) => [buildNotEqualsTerm(FIELDS.id, id)]);
-  const clauses = [...OTHER_KIND_EXCLUSIONS, ...streamExclusions];
-  return {
-    ...plan,
-    request: { ...plan.request, sort: 'name', clauses },
-    excludedIds: streams.itemIds,
-  };
+  return { clauses: [...OTHER_KIND_EXCLUSIONS, ...streamExclusions], excludedIds: streams.itemIds };
+}
+
+export async function planSongs(scope: LibraryScope): Promise<ListPlan<MediaItem>> {
+  const plan = await planItems(scope, 'song', 'name');
+  const exclusions = await findSongExclusions(scope);
+  if (!exclusions) return plan;
+  const { clauses, excludedIds } = exclusions;
+  return { ...plan, request: { ...plan.request, clauses }, excludedIds };
 }
 
 /** Rhythmbox misparses an empty value, so the phone drops unnamed rows wherever it sorts. */
@@ -155,6 +157,13 @@ export function planGroups(scope: LibraryScope, type: AlbumType | 'artist'): Lis
     refinements: scope.store.profile.canSort ? [] : [hasName, SORT_BY_NAME],
     readRow: (row) => readGroup(row, origin, type),
   };
+}
+
+export async function planAllAlbums(scope: LibraryScope): Promise<ListPlan<Collection>> {
+  const plan = planGroups(scope, 'album');
+  const clauses = (await findSongExclusions(scope))?.clauses;
+  // OwnTone gives every album a name, so no clause has to ask for one.
+  return clauses ? { ...plan, request: { ...plan.request, clauses } } : plan;
 }
 
 export function planNames(

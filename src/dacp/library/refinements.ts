@@ -25,11 +25,6 @@ function formatNumberKey(row: DmapNode, tags: string[]): string {
   return tags.map((tag) => String(row.getNumber(tag) || 1).padStart(10, '0')).join('');
 }
 
-/** Items of one second follow their ids, which is the order in which they were imported. */
-export function getNewestFirstKey(itemId: number, dateAddedSeconds: number): number {
-  return (itemId % ID_KEY_RANGE) - dateAddedSeconds * ID_KEY_RANGE;
-}
-
 export const SORT_BY_NAME = createSort('name', (row) => getSortKey(row.getText('minm')));
 /** For a browse list, whose rows are bare strings. */
 export const SORT_BY_TEXT = createSort('text', (row) => getSortKey(row.toText()));
@@ -40,8 +35,10 @@ export const SORT_BY_ALBUM = createSort(
 export const SORT_BY_EPISODE = createSort('episode', (row) =>
   formatNumberKey(row, ['aeSU', 'aeES', 'astn']),
 );
-export const SORT_BY_NEWEST_ADDED = createSort('added', (row) =>
-  getNewestFirstKey(row.getNumber('miid'), row.getNumber('asda')),
+/** Items of one second follow their ids, which is the order in which they were imported. */
+export const SORT_BY_NEWEST_ADDED = createSort(
+  'added',
+  (row) => (row.getNumber('miid') % ID_KEY_RANGE) - row.getNumber('asda') * ID_KEY_RANGE,
 );
 export const SORT_BY_NEWEST_RELEASE = createSort(
   'released',

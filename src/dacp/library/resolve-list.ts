@@ -17,6 +17,7 @@ import {
   type LibraryScope,
   type ListPlan,
   narrowPlan,
+  planAllAlbums,
   planArtists,
   planContainerItems,
   planGroups,
@@ -84,7 +85,8 @@ async function resolveSection(
       return fromRows(await listShows(scope, options));
     default: {
       const type = ALBUM_TYPE_BY_SECTION[section];
-      return fromPlan(isByDate ? planAlbumsByDate(scope, type) : planGroups(scope, type));
+      if (isByDate) return fromPlan(planAlbumsByDate(scope, type));
+      return fromPlan(type === 'album' ? await planAllAlbums(scope) : planGroups(scope, type));
     }
   }
 }

@@ -1,5 +1,3 @@
-import noop from 'lodash/noop';
-
 import { ignoreRefusal } from '@/dacp/connection/exchange';
 import type { ListOptions } from '@/dacp/connection/requester';
 import { buildEqualsTerm, FIELDS } from '@/dacp/query-language';
@@ -12,6 +10,7 @@ import type { CompleteSearch } from './library-store';
 import { type LibraryScope, narrowPlan, planItems } from './list-plans';
 import { readItemId, type RowRange } from './list-request';
 import { readPage, sliceRows } from './read-page';
+import { type Refinement, SORT_BY_NAME } from './refinements';
 import { getSearchWords } from './search-clauses';
 import { planSearch, type SearchPlan } from './search-plan';
 
@@ -19,14 +18,16 @@ import { planSearch, type SearchPlan } from './search-plan';
 const MIN_FETCHED_ROWS = 50;
 
 /** OwnTone cannot match a track's own artist, so the phone searches the tracks of compilations. */
-async function searchCompilations(
+export async function loadCompilations(
   scope: LibraryScope,
-  { wordFilter }: SearchPlan,
+  filters: Refinement[],
   options: ListOptions,
 ) {
-  const plan = narrowPlan(await planItems(scope, 'song', 'name'), {
+  if (!scope.store.profile.matchesAlbumArtistOnly) return undefined;
+  // It finds them three times faster in album order than by name.
+  const plan = narrowPlan(await planItems(scope, 'song', 'album'), {
     clauses: [[buildEqualsTerm(FIELDS.compilation, 1)]],
-    filters: [wordFilter],
+    filters,
   });
   return ignoreRefusal(scope.store.loadTable(plan, options));
 }
@@ -71,22 +72,17 @@ export async function fetchSearchPage(
   const plan = await planSearch(scope, group, text);
   if (range.offset >= MIN_FETCHED_ROWS) return readPage(store, plan, range, options);
   const end = range.offset + range.limit;
-  const firstRows = store.loadPage(
-    plan,
-    { offset: 0, limit: Math.max(end, MIN_FETCHED_ROWS) },
-    options,
-  );
-  const missesTrackArtists = group === 'songs' && store.profile.matchesAlbumArtistOnly;
-  const compilationRows = missesTrackArtists ? searchCompilations(scope, plan, options) : undefined;
-  // A long result does not wait for the compilations.
-  compilationRows?.catch(noop);
-
-  const { table, totalCount } = await firstRows;
+  const firstRows = { offset: 0, limit: Math.max(end, MIN_FETCHED_ROWS) };
+  const { table, totalCount } = await store.loadPage(plan, firstRows, options);
   if (table.rowCount < totalCount) {
     const rows = await table.sliceRows(range.offset, end).mapRows(plan.readRow);
     return { offset: range.offset, rows, totalCount };
   }
-  const search = { words, matches: await readMatches(plan, table, await compilationRows) };
+  const compilationRows =
+    group === 'songs'
+      ? await loadCompilations(scope, [plan.wordFilter, SORT_BY_NAME], options)
+      : undefined;
+  const search = { words, matches: await readMatches(plan, table, compilationRows) };
   store.completeSearches.set(searchKey, search);
   return sliceMatches(search);
 }

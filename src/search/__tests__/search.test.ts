@@ -28,7 +28,7 @@ it.each([
   expect(getSearchText(typedText)).toBe(expected);
 });
 
-it('sends nothing until 300 ms after the last keystroke', async () => {
+it('sends no search until 300 ms after the last keystroke', async () => {
   const { app, search } = await startSearch();
   for (const text of ['ni', 'nig', 'night']) {
     search.setTypedText(text);
@@ -37,6 +37,13 @@ it('sends nothing until 300 ms after the last keystroke', async () => {
   expect(app.player.getRequests('*ni')).toEqual([]);
   await jest.advanceTimersByTimeAsync(100);
   expect(app.player.getRequests('*night*')).not.toEqual([]);
+});
+
+it("loads OwnTone's compilations during the debounce", async () => {
+  const { app, search } = await startSearch({ profile: 'owntone' });
+  search.setTypedText('night');
+  await jest.advanceTimersByTimeAsync(299);
+  expect(app.player.getRequests('songcompilation')).toHaveLength(1);
 });
 
 it('groups the matches by kind', async () => {
