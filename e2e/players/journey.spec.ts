@@ -14,7 +14,6 @@ import {
   stopPlayback,
   typePairingCode,
 } from './rhythmbox';
-
 import { openScreen, readPairingCode } from '../support/actions';
 import { getButton } from '../support/locators';
 

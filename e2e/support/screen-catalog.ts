@@ -1,13 +1,12 @@
 import { CATALOGUE_LOADERS } from '@/i18n/catalogues';
 import { i18n } from '@/i18n/i18n';
 
-import { LIBRARY_SCENARIOS } from './scenarios/library-scenarios';
-import { PLAYBACK_SCENARIOS } from './scenarios/playback-scenarios';
-import { SETUP_SCENARIOS } from './scenarios/setup-scenarios';
-
 import { openScreen } from './actions';
 import { expect, test } from './fixtures';
 import { getDialog } from './locators';
+import { LIBRARY_SCENARIOS } from './scenarios/library-scenarios';
+import { PLAYBACK_SCENARIOS } from './scenarios/playback-scenarios';
+import { SETUP_SCENARIOS } from './scenarios/setup-scenarios';
 
 /**
  * Every route, sheet and dialog, with its loading, empty, error and offline states. A scenario
