@@ -7,8 +7,8 @@ import { getTrackKey, type NowPlaying } from '@/player/now-playing';
 import type { Playback, PlaybackState } from './playback';
 import { hasLoadedTrack } from './playback-rules';
 
-/** The status without the position, which some players report every second. */
-export interface LoadedTrack extends Omit<NowPlaying, 'elapsedMs' | 'isBuffering'> {
+/** The status without the position and play state, whose changes must not render a whole screen. */
+export interface LoadedTrack extends Omit<NowPlaying, 'elapsedMs' | 'isBuffering' | 'playState'> {
   /** From `getTrackKey`. */
   key: string;
 }
@@ -22,7 +22,7 @@ export function usePlaybackState<Value>(selector: (state: PlaybackState) => Valu
 
 function selectLoadedTrack({ nowPlaying }: PlaybackState): LoadedTrack | null {
   if (!hasLoadedTrack(nowPlaying)) return null;
-  const { elapsedMs, isBuffering, ...track } = nowPlaying;
+  const { elapsedMs, isBuffering, playState, ...track } = nowPlaying;
   return { ...track, key: getTrackKey(nowPlaying) };
 }
 
