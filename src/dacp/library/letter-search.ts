@@ -8,9 +8,13 @@ import { MIN_DEEP_PAGE_ROWS, type RowRange } from './list-request';
 /** A request for this many names takes about as long as two short probes. */
 const WINDOW_ROWS = 4000;
 /** From within this many rows of a known name, a window is likely to hold the letter. */
-const MAX_WINDOWED_DISTANCE = 10_000;
-/** After this many rounds, every second one bisects, which bounds their number in a skewed list. */
-const INTERPOLATED_ROUND_COUNT = 3;
+const MAX_WINDOWED_DISTANCE = 6000;
+/**
+ * Each round keeps a larger share of the remaining rows between its probe and either end. That
+ * bounds the number of rounds where the estimates are poor.
+ */
+const MARGIN_PER_ROUND = 0.08;
+const MAX_MARGIN = 0.25;
 
 /** Roughly the percentage of titles under A to Z and `#`. It only guides the probes. */
 const LETTER_SHARES = [
@@ -87,8 +91,8 @@ export async function searchLetterIndex(
     if (rowCount === 0) return after.index;
 
     const estimate = (targetRank - before.rank) / (after.rank - before.rank || 1);
-    const isBisecting = roundIndex >= INTERPOLATED_ROUND_COUNT && roundIndex % 2 === 1;
-    const center = Math.round(rowCount * (isBisecting ? 1 / 2 : estimate));
+    const margin = Math.min(MAX_MARGIN, MARGIN_PER_ROUND * roundIndex);
+    const center = Math.round(rowCount * clamp(estimate, margin, 1 - margin));
     const isNear = Math.min(center, rowCount - center) <= MAX_WINDOWED_DISTANCE;
     const limit = Math.min(rowCount, isNear ? WINDOW_ROWS : MIN_DEEP_PAGE_ROWS);
     const start = clamp(center - Math.floor(limit / 2), 0, rowCount - limit);
