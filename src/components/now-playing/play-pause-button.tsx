@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -13,8 +14,8 @@ import { CORNERS, SPACING } from '@/theme/tokens';
 const RING_DELAY_MS = 400;
 const RING_TURN_MS = 900;
 const RING_TURN = {
-  from: { opacity: 1, transform: [{ rotate: '0deg' }] },
-  to: { opacity: 1, transform: [{ rotate: '360deg' }] },
+  from: { transform: [{ rotate: '0deg' }] },
+  to: { transform: [{ rotate: '360deg' }] },
 };
 
 export function PlayPauseButton({ size }: { size: number }) {
@@ -47,6 +48,14 @@ export function PlayPauseButton({ size }: { size: number }) {
 
 function PendingRing({ size }: { size: number }) {
   const { colors, motionScale } = useTheme();
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), RING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isShown) return null;
   const ringStyle = {
     width: size,
     height: size,
@@ -54,9 +63,7 @@ function PendingRing({ size }: { size: number }) {
     borderTopColor: colors.primary,
   };
   const turnStyle = motionScale > 0 && {
-    opacity: 0,
     animationName: RING_TURN,
-    animationDelay: RING_DELAY_MS,
     animationDuration: RING_TURN_MS,
     animationIterationCount: 'infinite' as const,
     animationTimingFunction: 'linear' as const,
