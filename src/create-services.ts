@@ -60,7 +60,7 @@ export function createServices(device: Device): Services {
   const pairing = createPairing({ device, records, servers, onPaired: session.connect });
   const diagnostics = createDiagnostics({ device, servers, session });
   const artwork = createArtwork({ device, session });
-  const library = createLibraryBrowser({ session, servers, records, notices });
+  const library = createLibraryBrowser({ session, servers, notices });
   const playback = createPlayback({ session, notices });
   const speakers = createSpeakers({ session, servers, notices });
   const sleepCountdown = createSleepCountdown({ session, playback, speakers, servers, notices });
@@ -76,7 +76,7 @@ export function createServices(device: Device): Services {
     await Promise.all([
       settings.loadSettings(),
       servers.loadServers(),
-      library.loadCatalogs(),
+      library.ready,
       search.recents.loadRecentSearches(),
     ]);
     await session.restoreSession();

@@ -1,6 +1,6 @@
 import { QueryClient, queryOptions, skipToken } from '@tanstack/react-query';
-import isEqual from 'lodash/isEqual';
 
+import { combineSubscriptions } from '@/device/unsubscribe';
 import { i18n } from '@/i18n/i18n';
 import type { Notices } from '@/notices/notices';
 import type { Library, MediaItem, RelatedCollections } from '@/player/library';
@@ -9,7 +9,6 @@ import { hasErrorCode } from '@/player/player-error';
 import type { Servers } from '@/servers/servers';
 import type { Session } from '@/session/session';
 import type { SessionState } from '@/session/session-state';
-import type { RecordStorage } from '@/storage/record-storage';
 
 import { catalogSchema, fetchCatalog, type LibraryCatalog } from './library-catalog';
 import type { ListPosition } from './list-lines';
@@ -23,7 +22,6 @@ const CATALOG_TABLE = { name: 'catalogs', version: 1, schema: catalogSchema, isC
 interface LibraryBrowserDependencies {
   session: Session;
   servers: Servers;
-  records: RecordStorage;
   notices: Notices;
 }
 
@@ -31,25 +29,22 @@ export type LibraryBrowser = ReturnType<typeof createLibraryBrowser>;
 
 /** Caches the selected server's catalog and lists. It fetches only what a screen observes. */
 export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
-  const { session, servers, records, notices } = dependencies;
+  const { session, servers, notices } = dependencies;
   const queryClient = new QueryClient({
     defaultOptions: {
       // The session decides whether the player is reachable, and does the retrying.
       queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
     },
   });
-  const catalogTable = records.openTable(CATALOG_TABLE);
+  const catalogTable = servers.openServerTable(CATALOG_TABLE);
   const listPositions = new Map<string, ListPosition>();
-  let savedCatalogs = new Map<string, LibraryCatalog>();
 
   function saveCatalog(catalog: LibraryCatalog) {
-    if (isEqual(savedCatalogs.get(catalog.serverId), catalog)) return;
-    savedCatalogs.set(catalog.serverId, catalog);
-    void catalogTable.writeRecord(catalog.serverId, catalog);
+    void catalogTable.setValue(catalog.serverId, catalog);
   }
 
   async function updateCatalog(serverId: string, signal: AbortSignal) {
-    const selectedId = savedCatalogs.get(serverId)?.selectedLibrary.persistentId;
+    const selectedId = catalogTable.getValue(serverId)?.selectedLibrary.persistentId;
     const catalog = await session.runOperation((client) =>
       fetchCatalog(client, serverId, selectedId),
     );
@@ -61,7 +56,7 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     return queryOptions({
       queryKey: ['catalog', serverId],
       queryFn: serverId === null ? skipToken : ({ signal }) => updateCatalog(serverId, signal),
-      initialData: () => (serverId === null ? undefined : savedCatalogs.get(serverId)),
+      initialData: () => (serverId === null ? undefined : catalogTable.getValue(serverId)),
       initialDataUpdatedAt: 0,
     });
   }
@@ -92,26 +87,20 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     }
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     startPageEviction(queryClient.getQueryCache(), PAGE_SCOPES),
     session.store.subscribe(handleSessionChange),
-    servers.subscribeToForget((serverId) => {
-      savedCatalogs.delete(serverId);
-      void catalogTable.removeRecord(serverId);
-    }),
-  ];
+  ]);
 
   return {
     queryClient,
+    /** Resolves once the stored catalogs are in memory. */
+    ready: catalogTable.ready,
     /** The last scroll position of each list that can be reopened. */
     listPositions,
     getCatalogOptions,
     retryFailedQueries,
     ...createListQueries(session, notices, queryClient),
-
-    async loadCatalogs() {
-      savedCatalogs = await catalogTable.readAllRecords();
-    },
 
     selectLibrary(catalog: LibraryCatalog, selectedLibrary: Library) {
       const { queryKey } = getCatalogOptions(catalog.serverId);
@@ -145,7 +134,7 @@ export function createLibraryBrowser(dependencies: LibraryBrowserDependencies) {
     },
 
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       queryClient.clear();
     },
   };
