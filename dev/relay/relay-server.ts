@@ -1,5 +1,6 @@
 import type { WebSocket } from 'ws';
 
+import { PLAYER_SERVICE_TYPE } from '@/dacp/pairing-protocol';
 import type { Discovery } from '@/device/discovery';
 import {
   ConnectError,
@@ -16,8 +17,6 @@ import {
   encodeDataFrame,
   type OpenRequest,
 } from './relay-protocol';
-
-const PLAYER_SERVICE_TYPE = 'touch-able';
 
 export interface RelayOptions {
   sockets: Sockets;

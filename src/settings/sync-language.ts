@@ -1,5 +1,5 @@
 import type { Device } from '@/device/device';
-import type { Unsubscribe } from '@/device/unsubscribe';
+import { combineSubscriptions, type Unsubscribe } from '@/device/unsubscribe';
 import { activateLanguage } from '@/i18n/i18n';
 import { matchLanguage } from '@/i18n/languages';
 
@@ -15,9 +15,8 @@ export function syncLanguage(settings: Settings, { system, lifecycle }: Device):
   }
 
   applyLanguage();
-  const subscriptions = [
+  return combineSubscriptions([
     settings.store.subscribe(applyLanguage),
     lifecycle.subscribe(applyLanguage),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }
